@@ -1,0 +1,82 @@
+import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import type { PullPage, PushResult, RecentQuery, SyncRecord } from '@remanso/core/contracts';
+import { SYNC_LIMITS } from '@remanso/core/sync';
+import { In, Repository } from 'typeorm';
+import { RecordEntity } from './record.entity';
+
+// One statement. Taking revisions locks the member's counter until commit, so they become visible in
+// order and a pull can never step over one. A stored record yields only to a version that includes its own.
+const PUSH = `
+  WITH counter AS (
+    INSERT INTO revisions VALUES ($1, $2)
+    ON CONFLICT (user_id) DO UPDATE SET latest = revisions.latest + $2
+    RETURNING latest - $2 AS base
+  )
+  INSERT INTO records AS stored (user_id, id, kind, revision, version, at, fields, sealed)
+  SELECT $1, id, kind, base + row_number() OVER (), version, at, fields, sealed
+  FROM counter, json_to_recordset($3) AS (id uuid, kind text, version jsonb, at timestamptz, fields jsonb, sealed text)
+  ON CONFLICT (user_id, id) DO UPDATE
+  SET (revision, version, at, fields, sealed) =
+      (EXCLUDED.revision, EXCLUDED.version, EXCLUDED.at, EXCLUDED.fields, EXCLUDED.sealed)
+  WHERE stored.kind = EXCLUDED.kind AND stored.version <> EXCLUDED.version AND NOT EXISTS (
+    SELECT FROM jsonb_each(stored.version) edits WHERE edits.value > coalesce(EXCLUDED.version -> edits.key, '0')
+  )
+  RETURNING id`;
+
+/** Up to $2 rows, cut short where their sealed text passes the page size. `found` counts them before that cut. */
+const page = (filter: string, order: string) => `
+  SELECT id, kind, revision, version, at, fields, sealed, found FROM (
+    SELECT *, count(*) OVER () AS found,
+           sum(octet_length(sealed)) OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING) AS size
+    FROM (SELECT * FROM records WHERE user_id = $1 AND ${filter} ORDER BY ${order} LIMIT $2) nearest
+  ) sized WHERE coalesce(size, 0) <= ${SYNC_LIMITS.pageCharacters} ORDER BY ${order}`;
+
+const CHANGES = page('revision > $3', 'revision');
+const RECENT = page('kind = $3 AND fields IS NOT NULL', 'at DESC');
+
+const toSyncRecord = ({ id, kind, version, at, fields, sealed }: RecordEntity): SyncRecord => ({
+  id,
+  kind,
+  version,
+  at: at.toISOString(),
+  fields,
+  sealed,
+});
+
+@Injectable()
+export class RecordsService {
+  constructor(@InjectRepository(RecordEntity) private readonly records: Repository<RecordEntity>) {}
+
+  async push(userId: string, records: SyncRecord[]): Promise<PushResult> {
+    const written = await this.records.query<{ id: string }[]>(PUSH, [
+      userId,
+      records.length,
+      JSON.stringify(records),
+    ]);
+    if (written.length === records.length) return { current: [] };
+
+    const writtenIds = new Set(written.map((row) => row.id));
+    const keptIds = records.map((record) => record.id).filter((id) => !writtenIds.has(id));
+    return { current: (await this.records.findBy({ userId, id: In(keptIds) })).map(toSyncRecord) };
+  }
+
+  async pull(userId: string, after: number): Promise<PullPage> {
+    const most = SYNC_LIMITS.recordsPerPull;
+    const rows = await this.records.query<(RecordEntity & { found: number })[]>(CHANGES, [
+      userId,
+      most,
+      after,
+    ]);
+    const last = rows.at(-1);
+    return {
+      records: rows.map(toSyncRecord),
+      cursor: last?.revision ?? after,
+      more: rows.length === most || rows.length < (last?.found ?? 0),
+    };
+  }
+
+  async recent(userId: string, { kind, limit }: RecentQuery): Promise<SyncRecord[]> {
+    return (await this.records.query<RecordEntity[]>(RECENT, [userId, limit, kind])).map(toSyncRecord);
+  }
+}
