@@ -1,0 +1,5 @@
+import { lazyScreen } from '@/components/lazy';
+
+export default lazyScreen(
+  async () => (await import('@/features/companion/companion-screen')).CompanionScreen,
+);

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { localDateOf, localTimeOf } from '@/lib/dates';
+import type { DateTimeFieldProps } from './date-time-field';
+import { FieldError } from './field';
+import { Text, useFontClass } from './text';
+
+/** The phone's picker draws nothing in a browser, which has one of its own. */
+export function DateTimeField({ label, mode, value, onChange, latest, error }: DateTimeFieldProps) {
+  const spell = (moment: Date) =>
+    mode === 'time' ? localTimeOf(moment) : `${localDateOf(moment)}T${localTimeOf(moment)}`;
+  const read = (typed: string) => {
+    const moment = new Date(mode === 'time' ? `${localDateOf(value)}T${typed}` : typed);
+    if (!Number.isNaN(moment.getTime())) onChange(moment);
+  };
+  return (
+    <View className="gap-1.5">
+      <Text variant="label" tone="soft">
+        {label}
+      </Text>
+      <input
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        type={mode === 'time' ? 'time' : 'datetime-local'}
+        value={spell(value)}
+        max={latest && spell(latest)}
+        onChange={(event) => read(event.target.value)}
+        className={`min-h-12 w-full min-w-0 rounded-control border border-line-input bg-raised-1 px-4 text-body text-ink [color-scheme:dark] ${useFontClass('regular')}`}
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+/** `done` runs from 0 to 1. */
+export function ProgressBar({ label, done }: { label: string; done: number }) {
+  const percent = Math.round(done * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 w-full overflow-hidden rounded-full bg-raised-3"
+    >
+      <View className="h-full rounded-full bg-bubble" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

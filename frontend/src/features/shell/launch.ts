@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+import { services } from '@/lib/services';
+import { resumeSession } from '@/lib/session/lifecycle';
+import { setRandomSource } from '@/lib/vault/box';
+import { loadSettings } from '@/store/settings';
+
+export const useLaunch = create<{ stage: 'reading' | 'ready' | 'failed' }>(() => ({ stage: 'reading' }));
+
+/** Reads what the device holds. Nothing here waits for the server. */
+export async function launch() {
+  setRandomSource(services().randomBytes);
+  await loadSettings();
+  try {
+    // An unsafe server address stops the app here, before anything can be sent to it.
+    services().apiUrl();
+    await resumeSession();
+    useLaunch.setState({ stage: 'ready' });
+  } catch (error) {
+    console.error(error);
+    useLaunch.setState({ stage: 'failed' });
+  }
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MoodPicker } from '@/components/mood-picker';
+import { Pool } from '@/components/pool';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { LatestEntry } from '@/features/journal/latest-entry';
+import { useNow } from '@/lib/use-now';
+
+function partOfDay(hour: number) {
+  if (hour < 5) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 19 ? 'afternoon' : 'evening';
+}
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const now = useNow();
+  return (
+    <Screen title={t('shell.tabs.today')}>
+      <View className="items-center gap-1">
+        <Pool size={128} />
+        <Text variant="eyebrow" className="text-center">
+          {t(`shell.greetings.${partOfDay(now.getHours())}`)}
+        </Text>
+        <Text role="heading" aria-level={2} variant="display" className="text-center">
+          {t('common.howAreYou')}
+        </Text>
+      </View>
+      <MoodPicker onPick={(score) => router.push({ pathname: '/entry', params: { score } })} />
+      <LatestEntry />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Catalogue } from '../catalogue';
+
+export const common: Catalogue['common'] = {
+  appName: 'Remanso',
+  helpNow: 'Ayuda ya',
+  disclaimer:
+    'Remanso no sustituye la terapia profesional ni la atención médica. Si estás en crisis o en peligro, toca «Ayuda ya», llama a emergencias o busca apoyo profesional.',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  copy: 'Copiar',
+  copied: 'Copiado',
+  delete: 'Eliminar',
+  done: 'Listo',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  send: 'Enviar',
+  loading: 'Cargando',
+  didNotLoad: 'No se pudo cargar',
+  offline: 'Estás sin conexión',
+  counter: '{{used, number}} / {{limit, number}}',
+  showTyped: 'Mostrar lo que escribí',
+  hideTyped: 'Ocultar lo que escribí',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  language: 'Idioma',
+  inEnglish: 'En inglés',
+  country: {
+    label: 'País',
+    choose: 'Elige un país',
+    search: 'Buscar un país',
+    noMatch: 'No hay un país con ese nombre',
+  },
+  howAreYou: '¿Cómo te sientes?',
+  mood: 'Estado de ánimo',
+  moods: {
+    '1': 'Muy mal',
+    '2': 'Mal',
+    '3': 'Regular',
+    '4': 'Bien',
+    '5': 'Genial',
+  },
+  sealed: {
+    locked: 'Bajo llave: este dispositivo no tiene su clave',
+    unreadable: 'Este texto no se puede leer aquí',
+  },
+  unsaved: {
+    title: '¿Salir sin guardar?',
+    message: 'Se perderá lo que escribiste aquí.',
+    discard: 'Descartar',
+  },
+};

@@ -1,0 +1,53 @@
+import type { Catalogue } from '../catalogue';
+
+export const common: Catalogue['common'] = {
+  appName: '静湾',
+  helpNow: '立即求助',
+  disclaimer:
+    '静湾不能代替专业的心理治疗或医疗。如果你正处于危机或危险之中，请点击“立即求助”、拨打急救电话或联系专业人士。',
+  back: '返回',
+  cancel: '取消',
+  close: '关闭',
+  continue: '继续',
+  copy: '复制',
+  copied: '已复制',
+  delete: '删除',
+  done: '完成',
+  retry: '重试',
+  save: '保存',
+  send: '发送',
+  loading: '正在加载',
+  didNotLoad: '没能加载出来',
+  offline: '你已离线',
+  counter: '{{used, number}} / {{limit, number}}',
+  showTyped: '显示输入内容',
+  hideTyped: '隐藏输入内容',
+  today: '今天',
+  yesterday: '昨天',
+  language: '语言',
+  inEnglish: '英文内容',
+  country: {
+    label: '国家或地区',
+    choose: '选择国家或地区',
+    search: '搜索国家或地区',
+    noMatch: '没有找到这个国家或地区',
+  },
+  howAreYou: '你现在感觉怎么样？',
+  mood: '心情',
+  moods: {
+    '1': '很糟',
+    '2': '低落',
+    '3': '一般',
+    '4': '不错',
+    '5': '很好',
+  },
+  sealed: {
+    locked: '已锁定：这台设备没有对应的密钥',
+    unreadable: '这段文字无法在这里读取',
+  },
+  unsaved: {
+    title: '不保存就离开吗？',
+    message: '你在这里写的内容会丢失。',
+    discard: '放弃修改',
+  },
+};

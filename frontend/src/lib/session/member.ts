@@ -1,0 +1,53 @@
+import { apiFor } from '../api/client';
+import { SealedCache } from '../cache/sealed-cache';
+import { queryClient } from '../query-client';
+import { RecordStore } from '../records/record-store';
+import { recordsKey } from '../records/use-records';
+import { services } from '../services';
+import { SyncLoop } from '../sync/sync-loop';
+import { syncRecords } from '../sync/sync-records';
+import { Vault, type DataKey } from '../vault/vault';
+import { syncProfile } from './profile';
+
+/** What is open on this device while a member is signed in. */
+export interface Member {
+  userId: string;
+  vault: Vault;
+  /** For small private values that stay on this device, such as drafts. */
+  cache: SealedCache;
+  records: RecordStore;
+  sync: SyncLoop;
+  close(): void;
+}
+
+export function openMember(userId: string, deviceKey: DataKey, ring: DataKey[]): Member {
+  const api = apiFor(userId);
+  const vault = new Vault(ring);
+  const cache = new SealedCache(services().storage, userId, deviceKey);
+  const records = new RecordStore(cache, vault);
+  const sync = new SyncLoop(async () => {
+    await syncProfile(api);
+    await syncRecords(records, api);
+  });
+
+  const stopWaking = services().onWake(() => sync.soon());
+  const stopListening = records.subscribe(({ kinds, origin }) => {
+    for (const kind of kinds) void readAgain(recordsKey(kind));
+    if (origin === 'device') sync.soon();
+  });
+  sync.soon();
+
+  const close = () => {
+    stopWaking();
+    stopListening();
+    sync.stop();
+    cache.close();
+  };
+  return { userId, vault, cache, records, sync, close };
+}
+
+/** A first read that is still under way would otherwise be kept, with what it saw before the change. */
+async function readAgain(queryKey: unknown[]) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
