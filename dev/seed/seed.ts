@@ -1,0 +1,26 @@
+import { LoginEntity } from '@remanso/backend/auth/login.entity';
+import type { Role } from '@remanso/core/roles';
+import { sealBytes } from '../../frontend/src/lib/vault/box';
+import { stretchPassword } from '../../frontend/src/lib/vault/password';
+import { newDataKey, Vault } from '../../frontend/src/lib/vault/vault';
+import type { DevServer } from '../server/dev-server';
+import { createMember } from '../server/members';
+import { TEST_LOGINS, TEST_PASSWORD } from './logins';
+
+/** An account that opens with the test password, and the vault to seal its sample records with. */
+export async function createLogin(server: DevServer, login: { email: string; role?: Role }) {
+  const { credential, wrappingKey } = await stretchPassword(login.email, TEST_PASSWORD);
+  const member = await createMember(server, { ...login, credential });
+  const dataKey = newDataKey();
+  await member.post('/keys', {
+    keys: [{ keyId: dataKey.keyId, passwordWrap: sealBytes(dataKey.key, wrappingKey) }],
+  });
+  return { ...member, vault: new Vault([dataKey]) };
+}
+export type DevLogin = Awaited<ReturnType<typeof createLogin>>;
+
+/** Fills a database that has no accounts yet with the test logins and sample data. */
+export async function seed(server: DevServer) {
+  if (await server.database.manager.exists(LoginEntity)) return;
+  for (const login of TEST_LOGINS) await createLogin(server, login);
+}
