@@ -3,14 +3,19 @@ import { APP_GUARD } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccessGuard } from './access/access.guard';
 import { AuthModule } from './auth/auth.module';
+import { CommunityModule } from './community/community.module';
 import { CHAT_MODEL, type ChatModel } from './companion/chat-model';
 import { CompanionModule } from './companion/companion.module';
+import { ContentModule } from './content/content.module';
 import { databaseOptions } from './database/data-source';
 import { LOGGER, type Logger } from './logging/logger';
+import { ModerationModule } from './moderation/moderation.module';
 import { OperationsModule } from './operations/operations.module';
 import { RecordsModule } from './records/records.module';
 import { SessionsModule } from './sessions/sessions.module';
 import { SETTINGS, type Settings } from './settings/settings';
+import { StaffModule } from './staff/staff.module';
+import { TherapistsModule } from './therapists/therapists.module';
 
 /** What an entry point hands to the server. */
 export interface ServerParts {
@@ -20,7 +25,18 @@ export interface ServerParts {
 }
 
 @Module({
-  imports: [AuthModule, CompanionModule, OperationsModule, RecordsModule, SessionsModule],
+  imports: [
+    AuthModule,
+    CommunityModule,
+    CompanionModule,
+    ContentModule,
+    ModerationModule,
+    OperationsModule,
+    RecordsModule,
+    SessionsModule,
+    StaffModule,
+    TherapistsModule,
+  ],
   providers: [{ provide: APP_GUARD, useClass: AccessGuard }],
 })
 export class AppModule {

@@ -11,3 +11,6 @@ export const ACCOUNT_LIMITS = {
   sessionIdleDays: 180,
   dataKeys: 16,
 } as const;
+
+export const ACCOUNT_REFUSALS = {} as const;
+export const ACCOUNT_FIELD_PROBLEMS = [] as const;

@@ -1,3 +1,7 @@
+import { ACCOUNT_FIELD_PROBLEMS, ACCOUNT_REFUSALS } from './account';
+import { COMMUNITY_REFUSALS } from './community';
+import { CONTENT_FIELD_PROBLEMS, CONTENT_REFUSALS } from './content';
+
 /**
  * Every reason the server gives for saying no, with its HTTP status.
  * The app words each code in the member's language.
@@ -13,6 +17,9 @@ export const REFUSALS = {
   internal: 500,
   unavailable: 503,
   mail_failed: 503,
+  ...ACCOUNT_REFUSALS,
+  ...COMMUNITY_REFUSALS,
+  ...CONTENT_REFUSALS,
 } as const;
 export type RefusalCode = keyof typeof REFUSALS;
 
@@ -28,6 +35,8 @@ export const FIELD_PROBLEMS = [
   'wrong_sign_in',
   'wrong_code',
   'in_future',
+  ...ACCOUNT_FIELD_PROBLEMS,
+  ...CONTENT_FIELD_PROBLEMS,
 ] as const;
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 export type FieldProblems = Record<string, FieldProblem>;

@@ -5,7 +5,10 @@ import { stretchPassword } from '../../frontend/src/lib/vault/password';
 import { newDataKey, Vault } from '../../frontend/src/lib/vault/vault';
 import type { DevServer } from '../server/dev-server';
 import { createMember } from '../server/members';
+import { seedCommunity } from './community';
+import { seedJournal } from './journal';
 import { TEST_LOGINS, TEST_PASSWORD } from './logins';
+import { seedTherapists } from './therapists';
 
 /** An account that opens with the test password, and the vault to seal its sample records with. */
 export async function createLogin(server: DevServer, login: { email: string; role?: Role }) {
@@ -19,8 +22,12 @@ export async function createLogin(server: DevServer, login: { email: string; rol
 }
 export type DevLogin = Awaited<ReturnType<typeof createLogin>>;
 
+export type Seeder = (server: DevServer, logins: Record<Role, DevLogin>) => Promise<void>;
+
 /** Fills a database that has no accounts yet with the test logins and sample data. */
 export async function seed(server: DevServer) {
   if (await server.database.manager.exists(LoginEntity)) return;
-  for (const login of TEST_LOGINS) await createLogin(server, login);
+  const logins = {} as Record<Role, DevLogin>;
+  for (const login of TEST_LOGINS) logins[login.role] = await createLogin(server, login);
+  for (const fill of [seedJournal, seedCommunity, seedTherapists]) await fill(server, logins);
 }

@@ -1,5 +1,7 @@
 import type { Services } from '@/lib/services';
+import { files } from './browser/files';
 import { loadFonts } from './browser/fonts';
+import { identity } from './browser/identity';
 import { openLink } from './browser/links';
 import { secrets } from './browser/secrets';
 import { storage } from './browser/storage';
@@ -10,6 +12,8 @@ export const platformServices: Services = {
   ...sharedServices,
   secrets,
   storage,
+  files,
+  identity,
   loadFonts,
   onWake,
   openLink,

@@ -1,4 +1,6 @@
 import type { Language } from '@remanso/core/languages';
+import type { Files } from './ports/files';
+import type { Identity } from './ports/identity';
 import type { OpenSocket } from './ports/socket';
 import type { SecretStore, Storage } from './ports/storage';
 
@@ -9,6 +11,8 @@ export interface Services {
   secrets: SecretStore;
   storage: Storage;
   openSocket: OpenSocket;
+  files: Files;
+  identity: Identity;
   /** Cryptographically strong. */
   randomBytes(length: number): Uint8Array;
   /** Opens a web, phone or message link outside the app. Rejects when nothing can open it. */

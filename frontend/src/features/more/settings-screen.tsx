@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { CountryField } from '@/components/country-picker';
 import { LanguageChoice } from '@/components/language-choice';
 import { FailureNotice } from '@/components/notice';
+import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { SignOutButton } from '@/features/account/sign-out-button';
+import { AccountSettings } from '@/features/account/account-settings';
 import { changeProfile } from '@/lib/session/profile';
 import { useProfile } from '@/store/session';
 
@@ -27,7 +29,17 @@ export function SettingsScreen() {
         </Text>
         <FailureNotice error={change.error} />
       </Card>
-      <SignOutButton />
+      <Row
+        icon="ban-outline"
+        title={t('shell.settings.blocked')}
+        onPress={() => router.push('/settings/blocked')}
+      />
+      <Row
+        icon="download-outline"
+        title={t('shell.settings.import')}
+        onPress={() => router.push('/import')}
+      />
+      <AccountSettings />
     </Screen>
   );
 }

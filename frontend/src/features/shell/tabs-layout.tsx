@@ -10,6 +10,7 @@ const TABS = [
   { route: 'index', name: 'today', icon: 'sunny-outline' },
   { route: 'companion', name: 'companion', icon: 'chatbubble-ellipses-outline' },
   { route: 'journal', name: 'journal', icon: 'book-outline' },
+  { route: 'community', name: 'community', icon: 'people-outline' },
   { route: 'more', name: 'more', icon: 'grid-outline' },
 ] as const;
 

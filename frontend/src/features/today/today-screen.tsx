@@ -1,12 +1,20 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { lazyQuietly } from '@/components/lazy';
 import { MoodPicker } from '@/components/mood-picker';
 import { Pool } from '@/components/pool';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { LatestEntry } from '@/features/journal/latest-entry';
 import { useNow } from '@/lib/use-now';
+
+// The five faces come first. These cards bring long content with them, and follow.
+const RecoveryCard = lazyQuietly(async () => (await import('@/features/account/recovery-card')).RecoveryCard);
+const SuggestedExercise = lazyQuietly(
+  async () => (await import('@/features/exercises/suggested-exercise')).SuggestedExercise,
+);
+const NextMeal = lazyQuietly(async () => (await import('@/features/diet/next-meal')).NextMeal);
 
 function partOfDay(hour: number) {
   if (hour < 5) return 'night';
@@ -30,6 +38,9 @@ export function TodayScreen() {
       </View>
       <MoodPicker onPick={(score) => router.push({ pathname: '/entry', params: { score } })} />
       <LatestEntry />
+      <RecoveryCard />
+      <SuggestedExercise />
+      <NextMeal />
     </Screen>
   );
 }

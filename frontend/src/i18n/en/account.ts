@@ -1,4 +1,6 @@
 export const account = {
+  refusals: {},
+  fieldProblems: {},
   welcome: {
     tagline: 'A still place, at any hour',
     understand: 'I understand',

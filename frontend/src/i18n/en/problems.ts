@@ -1,9 +1,16 @@
+import { account } from './account';
+import { admin } from './admin';
+import { community } from './community';
+
 export const problems = {
   diskFull:
     'This couldn’t be saved: your device may be full. Your text is still here. Free some space and try again.',
   unreadable: 'Something stored on this device can’t be read. It has been left untouched.',
   unexpected: 'Something went wrong. Please try again.',
   refusals: {
+    ...account.refusals,
+    ...admin.refusals,
+    ...community.refusals,
     offline: "You're offline. Try again when you have a connection.",
     invalid: 'Something in that isn’t right. Check it and try again.',
     unauthenticated: 'Please sign in again.',
@@ -17,6 +24,8 @@ export const problems = {
     mail_failed: 'We couldn’t send the e-mail. Check the address, or try again in a moment.',
   },
   fields: {
+    ...account.fieldProblems,
+    ...admin.fieldProblems,
     invalid: 'This doesn’t look right.',
     required: 'This is needed to go on.',
     too_short: 'This is too short.',

@@ -1,6 +1,8 @@
 import type { Catalogue } from '../catalogue';
 
 export const account: Catalogue['account'] = {
+  refusals: {},
+  fieldProblems: {},
   welcome: {
     tagline: 'Un lugar en calma, a cualquier hora',
     understand: 'Entiendo',

@@ -1,4 +1,7 @@
 import type { Catalogue } from '../catalogue';
+import { account } from './account';
+import { admin } from './admin';
+import { community } from './community';
 
 export const problems: Catalogue['problems'] = {
   diskFull:
@@ -6,6 +9,9 @@ export const problems: Catalogue['problems'] = {
   unreadable: 'No se puede leer algo guardado en este dispositivo. Lo dejamos intacto.',
   unexpected: 'Algo salió mal. Inténtalo de nuevo.',
   refusals: {
+    ...account.refusals,
+    ...admin.refusals,
+    ...community.refusals,
     offline: 'Estás sin conexión. Inténtalo de nuevo cuando tengas señal.',
     invalid: 'Hay un dato que no es correcto. Revísalo e inténtalo de nuevo.',
     unauthenticated: 'Vuelve a iniciar sesión.',
@@ -19,6 +25,8 @@ export const problems: Catalogue['problems'] = {
     mail_failed: 'No pudimos enviar el correo. Revisa la dirección o inténtalo en un momento.',
   },
   fields: {
+    ...account.fieldProblems,
+    ...admin.fieldProblems,
     invalid: 'Revisa este dato.',
     required: 'Hace falta para continuar.',
     too_short: 'Es demasiado corto.',

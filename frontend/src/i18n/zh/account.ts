@@ -1,6 +1,8 @@
 import type { Catalogue } from '../catalogue';
 
 export const account: Catalogue['account'] = {
+  refusals: {},
+  fieldProblems: {},
   welcome: {
     tagline: '随时都在的一处静湾',
     understand: '我明白了',

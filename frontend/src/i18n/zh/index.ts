@@ -1,21 +1,41 @@
-import isoCountries from 'i18n-iso-countries/langs/zh.json' with { type: 'json' };
+import isoCountries from 'i18n-iso-countries/langs/zh.json';
 import type { Catalogue } from '../catalogue';
 import { countryNames } from '../countries';
 import { account } from './account';
+import { admin } from './admin';
+import { biodecoding } from './biodecoding';
 import { common } from './common';
+import { community } from './community';
 import { companion } from './companion';
 import { crisis } from './crisis';
+import { diet } from './diet';
+import { exercises } from './exercises';
 import { journal } from './journal';
+import { journalImport } from './journal-import';
+import { moderation } from './moderation';
 import { problems } from './problems';
+import { recovery } from './recovery';
+import { safetyPlan } from './safety-plan';
 import { shell } from './shell';
+import { therapists } from './therapists';
 
 export const zh: Catalogue = {
   account,
+  admin,
+  biodecoding,
   common,
+  community,
   companion,
   crisis,
+  diet,
+  exercises,
   journal,
+  journalImport,
+  moderation,
   problems,
+  recovery,
+  safetyPlan,
   shell,
+  therapists,
   countries: countryNames(isoCountries, { HK: '香港', MO: '澳门', TW: '台湾' }),
 };

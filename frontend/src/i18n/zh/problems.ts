@@ -1,10 +1,16 @@
 import type { Catalogue } from '../catalogue';
+import { account } from './account';
+import { admin } from './admin';
+import { community } from './community';
 
 export const problems: Catalogue['problems'] = {
   diskFull: '保存失败，设备的存储空间可能已满。你写的内容还在，请清理空间后重试。',
   unreadable: '这台设备上有部分数据无法读取，我们没有改动它。',
   unexpected: '出了点问题，请重试。',
   refusals: {
+    ...account.refusals,
+    ...admin.refusals,
+    ...community.refusals,
     offline: '你已离线，请在网络恢复后重试。',
     invalid: '有些内容不太对，请检查后重试。',
     unauthenticated: '请重新登录。',
@@ -18,6 +24,8 @@ export const problems: Catalogue['problems'] = {
     mail_failed: '邮件没能发出，请检查邮箱地址，或稍后再试。',
   },
   fields: {
+    ...account.fieldProblems,
+    ...admin.fieldProblems,
     invalid: '这一项填得不太对。',
     required: '请先完成这一项。',
     too_short: '内容太短了。',

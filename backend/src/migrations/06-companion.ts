@@ -1,0 +1,7 @@
+import type { MigrationInterface } from 'typeorm';
+
+export class Companion1799000000006 implements MigrationInterface {
+  async up() {}
+
+  async down() {}
+}

@@ -1,0 +1,3 @@
+import type { BiodecodingEntry } from '../contracts/content';
+
+export const STARTER_BIODECODING: BiodecodingEntry[] = [];

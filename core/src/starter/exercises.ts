@@ -1,0 +1,3 @@
+import type { Exercise } from '../contracts/content';
+
+export const STARTER_EXERCISES: Exercise[] = [];

@@ -1,0 +1,3 @@
+import type { MealPlan } from '../contracts/content';
+
+export const STARTER_MEAL_PLANS: MealPlan[] = [];

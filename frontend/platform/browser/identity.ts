@@ -1,0 +1,3 @@
+import type { Identity } from '@/lib/ports/identity';
+
+export const identity: Identity = {};

@@ -1,0 +1,37 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import type { Files } from '@/lib/ports/files';
+
+/** Android closes the share sheet before the receiving app has read the file. */
+const READING_TIME_MS = Platform.OS === 'android' ? 60_000 : 0;
+
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+/** Also run at launch, in case the app was closed while a file was being shared. */
+export function removeSharedFiles() {
+  if (sharedFolder().exists) sharedFolder().delete();
+}
+
+let removal: ReturnType<typeof setTimeout> | undefined;
+
+export const files: Files = {
+  async pick() {
+    const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    if (!picked) return null;
+    const copy = new File(picked.uri);
+    return { name: picked.name, size: copy.size, read: () => copy.bytes(), release: () => copy.delete() };
+  },
+  async share(name, parts) {
+    clearTimeout(removal);
+    try {
+      const file = new File(sharedFolder(), name);
+      file.create({ intermediates: true, overwrite: true });
+      file.write(parts.join(''));
+      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    } finally {
+      removal = setTimeout(removeSharedFiles, READING_TIME_MS);
+    }
+  },
+};

@@ -1,0 +1,5 @@
+import { SignOutButton } from './sign-out-button';
+
+export function AccountSettings() {
+  return <SignOutButton />;
+}

@@ -1,0 +1,3 @@
+export function SuggestedExercise() {
+  return null;
+}

@@ -1,0 +1,2 @@
+/** Signing in with Google and Apple. */
+export type Identity = object;
