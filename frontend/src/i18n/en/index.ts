@@ -1,4 +1,4 @@
-import isoCountries from 'i18n-iso-countries/langs/en.json';
+import isoCountries from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
 import { countryNames } from '../countries';
 import { account } from './account';
 import { admin } from './admin';

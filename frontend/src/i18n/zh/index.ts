@@ -1,4 +1,4 @@
-import isoCountries from 'i18n-iso-countries/langs/zh.json';
+import isoCountries from 'i18n-iso-countries/langs/zh.json' with { type: 'json' };
 import type { Catalogue } from '../catalogue';
 import { countryNames } from '../countries';
 import { account } from './account';
