@@ -10,7 +10,7 @@ import { useSettings } from '@/store/settings';
 import { dial } from './dial';
 
 /** Offered inline wherever a member's words show risk. It never blocks or covers them. */
-export function CrisisCard() {
+export function CrisisCard({ quiet }: { quiet?: boolean }) {
   const { t } = useTranslation();
   const { country, language } = useSettings();
   const { hotline, emergency } = firstLinesFor(STARTER_HOTLINES, country, language);
@@ -18,7 +18,10 @@ export function CrisisCard() {
     part ? inLanguage(part, language).text : [],
   );
   return (
-    <View role="alert" className="gap-2 rounded-card border border-help-soft bg-card p-4">
+    <View
+      role="alert"
+      className={`gap-2 rounded-card border bg-card p-4 ${quiet ? 'border-line-input' : 'border-help-soft'}`}
+    >
       <Text variant="strong">{t('crisis.card.title')}</Text>
       {hotline && (
         <Text variant="small" tone="muted">
