@@ -1,15 +1,9 @@
 import { memo, useEffect, useId } from 'react';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { create } from 'zustand';
 import { colors } from '@/design-system/tokens';
+import type { Swell, SwellProps } from './swell';
 
 interface PoolLightProps {
   size: number;
@@ -50,25 +44,49 @@ const STATES = {
 };
 export type PoolState = keyof typeof STATES;
 
+const FIRST_PAINT_MS = 300;
+
+const useMotion = create<{ Moving?: typeof Swell }>(() => ({}));
+
+/** Reanimated is large. The pool stands still until it arrives, so no screen waits for it. */
+function SwellWhenReady(props: SwellProps) {
+  const { Moving } = useMotion();
+  useEffect(() => {
+    if (Moving) return;
+    const load = () => import('./swell').then(({ Swell }) => useMotion.setState({ Moving: Swell }));
+    const timer = setTimeout(() => void load().catch(() => undefined), FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [Moving]);
+  if (Moving) return <Moving {...props} />;
+  return (
+    <View style={{ transform: [{ scale: props.repeats ? props.from : props.to }] }}>{props.children}</View>
+  );
+}
+
 /** The pool breathing by itself: the companion's presence. */
 export function Pool({ state = 'resting', ...light }: PoolLightProps & { state?: PoolState }) {
   const { halfBreathMs, opacity } = STATES[state];
-  const isStill = useReducedMotion();
-  const scale = useSharedValue(1);
-
-  useEffect(() => {
-    if (isStill) return;
-    scale.set(1);
-    scale.set(
-      withRepeat(withTiming(0.9, { duration: halfBreathMs, easing: Easing.inOut(Easing.sin) }), -1, true),
-    );
-    return () => cancelAnimation(scale);
-  }, [halfBreathMs, isStill, scale]);
-
-  const breath = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Animated.View style={[{ opacity, alignSelf: 'center' }, breath]}>
-      <PoolLight {...light} />
-    </Animated.View>
+    <View className="self-center" style={{ opacity }}>
+      <SwellWhenReady repeats from={1} to={0.9} durationMs={halfBreathMs}>
+        <PoolLight {...light} />
+      </SwellWhenReady>
+    </View>
+  );
+}
+
+/** The pool as a breathing guide: it eases from where it is (at first, `from`) to `scale`. */
+export function PoolAt({
+  scale,
+  from = scale,
+  durationMs,
+  ...light
+}: PoolLightProps & { scale: number; from?: number; durationMs: number }) {
+  return (
+    <View className="self-center">
+      <SwellWhenReady from={from} to={scale} durationMs={durationMs}>
+        <PoolLight {...light} />
+      </SwellWhenReady>
+    </View>
   );
 }

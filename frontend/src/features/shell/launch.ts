@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { watchContent } from '@/lib/content/updates';
 import { services } from '@/lib/services';
 import { resumeSession } from '@/lib/session/lifecycle';
 import { setRandomSource } from '@/lib/vault/box';
@@ -9,6 +10,7 @@ export const useLaunch = create<{ stage: 'reading' | 'ready' | 'failed' }>(() =>
 /** Reads what the device holds. Nothing here waits for the server. */
 export async function launch() {
   setRandomSource(services().randomBytes);
+  watchContent();
   await loadSettings();
   try {
     // An unsafe server address stops the app here, before anything can be sent to it.

@@ -6,6 +6,7 @@ import { recordsKey } from '../records/use-records';
 import { services } from '../services';
 import { SyncLoop } from '../sync/sync-loop';
 import { syncRecords } from '../sync/sync-records';
+import { syncKeys } from '../vault/sync-keys';
 import { Vault, type DataKey } from '../vault/vault';
 import { syncProfile } from './profile';
 
@@ -26,6 +27,7 @@ export function openMember(userId: string, deviceKey: DataKey, ring: DataKey[]):
   const cache = new SealedCache(services().storage, userId, deviceKey);
   const records = new RecordStore(cache, vault);
   const sync = new SyncLoop(async () => {
+    if (await syncKeys(api, userId, vault)) void readAgain(['records']);
     await syncProfile(api);
     await syncRecords(records, api);
   });
