@@ -1,3 +1,56 @@
 import type { Catalogue } from '../catalogue';
 
-export const diet: Catalogue['diet'] = {};
+export const diet: Catalogue['diet'] = {
+  periods: { daily: 'Diario', weekly: 'Semanal', monthly: 'Mensual' },
+  slots: { breakfast: 'Desayuno', lunch: 'Almuerzo', snack: 'Merienda', dinner: 'Cena' },
+  allergens: {
+    gluten: 'Gluten',
+    milk: 'Leche',
+    egg: 'Huevo',
+    fish: 'Pescado',
+    shellfish: 'Mariscos',
+    peanut: 'Cacahuate (maní)',
+    treeNut: 'Frutos secos',
+    soy: 'Soya',
+    sesame: 'Ajonjolí (sésamo)',
+  },
+  contains: 'Contiene',
+  noAllergens: 'Sin alérgenos comunes en la lista',
+  eaten: 'Ya comí',
+  eatenMeal: 'Ya comí: {{meal}}',
+  idea: 'Una idea para ahora',
+  choose: 'Elige un plan',
+  otherPlans: 'Todos los planes',
+  period: 'Duración del plan',
+  noPlans: 'Aún no hay planes de esta duración. Prueba con otra.',
+  length_one: '{{count}} día',
+  length_other: '{{count}} días',
+  plan: 'Plan de comidas',
+  yourPlan: 'Tu plan',
+  dayOf: 'Día {{day}} de {{days}}',
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  backToToday: 'Volver a hoy',
+  tomorrow: 'Mañana · {{slot}}',
+  start: 'Empezar hoy',
+  startAgain: 'Volver a empezar hoy',
+  replace: {
+    title: '¿Empezar este plan hoy?',
+    message: 'Toma el lugar de «{{plan}}» y comienza en el día 1.',
+  },
+  stop: {
+    action: 'Dejar este plan',
+    title: '¿Dejar este plan?',
+    message: 'No pasa nada. Puedes empezarlo de nuevo o elegir otro cuando quieras.',
+    confirm: 'Dejarlo',
+  },
+  finished: {
+    title: 'Tu plan llegó a su fin',
+    detail: 'Lo que hayas aprovechado es suficiente. Repítelo o prueba otro.',
+  },
+  withdrawn: {
+    title: 'Este plan ya no está disponible',
+    detail: 'Puedes elegir otro cuando quieras.',
+  },
+  note: 'Son ideas, no reglas ni un tratamiento. Come lo que necesites y cambia lo que quieras. Los alérgenos corresponden solo a los ingredientes de la lista: revisa las etiquetas. Si comer te resulta difícil o sigues una dieta médica, habla con un profesional de la salud.',
+};

@@ -1,3 +1,55 @@
 import type { Catalogue } from '../catalogue';
 
-export const diet: Catalogue['diet'] = {};
+export const diet: Catalogue['diet'] = {
+  periods: { daily: '一日', weekly: '一周', monthly: '一个月' },
+  slots: { breakfast: '早餐', lunch: '午餐', snack: '加餐', dinner: '晚餐' },
+  allergens: {
+    gluten: '麸质',
+    milk: '奶类',
+    egg: '蛋类',
+    fish: '鱼类',
+    shellfish: '虾蟹贝类',
+    peanut: '花生',
+    treeNut: '坚果',
+    soy: '大豆',
+    sesame: '芝麻',
+  },
+  contains: '含有',
+  noAllergens: '所列食材不含常见过敏原',
+  eaten: '吃过了',
+  eatenMeal: '吃过了：{{meal}}',
+  idea: '这一餐可以吃',
+  choose: '选一份餐单',
+  otherPlans: '全部餐单',
+  period: '餐单时长',
+  noPlans: '还没有这个时长的餐单，看看别的吧。',
+  length_other: '{{count}} 天',
+  plan: '餐单',
+  yourPlan: '你的餐单',
+  dayOf: '第 {{day}} 天，共 {{days}} 天',
+  previousDay: '前一天',
+  nextDay: '后一天',
+  backToToday: '回到今天',
+  tomorrow: '明天 · {{slot}}',
+  start: '从今天开始',
+  startAgain: '从今天重新开始',
+  replace: {
+    title: '从今天开始这份餐单？',
+    message: '它会替换“{{plan}}”，从第 1 天开始。',
+  },
+  stop: {
+    action: '停用这份餐单',
+    title: '停用这份餐单？',
+    message: '没关系的。你随时可以重新开始，或者换一份。',
+    confirm: '停用',
+  },
+  finished: {
+    title: '这份餐单结束了',
+    detail: '照着吃了多少都没关系。可以再来一次，也可以换一份。',
+  },
+  withdrawn: {
+    title: '这份餐单已经下架',
+    detail: '你随时可以另选一份。',
+  },
+  note: '这些只是建议，不是规定，也不是治疗。按自己的需要吃，想换什么都可以。过敏原只涵盖所列食材，请留意包装标签。如果吃饭让你感到困难，或者你需要遵医嘱饮食，请咨询专业医护人员。',
+};
