@@ -24,6 +24,15 @@ const schema = z.object({
   WEB_ORIGINS: list,
   PRIVATE_HOSTS: list,
   TRUSTED_PROXIES: list,
+  METRICS_TOKEN: z.string().min(16).optional(),
+  COMPANION_OFF_COUNTRIES: list.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^[A-Z]{2}$/, 'not a two-letter country code'),
+    ),
+  ),
 });
 
 export type Settings = z.infer<typeof schema>;

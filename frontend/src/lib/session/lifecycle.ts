@@ -8,6 +8,7 @@ import { storedDeviceKey, storedRing } from '../vault/stored-keys';
 import { newDataKey } from '../vault/vault';
 import { openMember } from './member';
 import { showProfile, storedProfile } from './profile';
+import { storedLock } from './stored-lock';
 
 /** Opens the session that this device holds, without the network. With any part missing, the member signs in again. */
 export async function resumeSession() {
@@ -32,7 +33,7 @@ export async function beginSession({ tokens, profile }: SignedIn) {
 }
 
 /** Returns to Sign-in. Keys, records and the outbox stay, so signing in again loses nothing. */
-async function endSession(userId: string) {
+export async function endSession(userId: string) {
   useSession.getState().member?.close();
   if ((await storedTokens.read())?.userId === userId)
     await Promise.all([storedTokens.clear(), storedProfile.clear()]);
@@ -47,6 +48,10 @@ export async function clearDevice(userId: string) {
   await storage.exclusive(async () => {
     await storage.write((await storage.keys(cachePrefixOf(userId))).map((key) => [key, null]));
   });
-  await Promise.all([storedDeviceKey(userId).clear(), storedRing(userId).clear()]);
+  await Promise.all([
+    storedDeviceKey(userId).clear(),
+    storedRing(userId).clear(),
+    storedLock(userId).clear(),
+  ]);
   await endSession(userId);
 }
