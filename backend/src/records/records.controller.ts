@@ -22,8 +22,8 @@ export class RecordsController {
   }
 
   @Get()
-  pull(@CurrentCaller() caller: Caller, @Query({ schema: pullQuery }) { after }: PullQuery) {
-    return this.records.pull(caller.userId, after);
+  pull(@CurrentCaller() caller: Caller, @Query({ schema: pullQuery }) query: PullQuery) {
+    return this.records.pull(caller.userId, query);
   }
 
   /** Lets a new device show the latest records while the rest of the history is still arriving. */

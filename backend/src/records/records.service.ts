@@ -1,16 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import type { PullPage, PushResult, RecentQuery, SyncRecord } from '@remanso/core/contracts';
+import type { PullPage, PullQuery, PushResult, RecentQuery, SyncRecord } from '@remanso/core/contracts';
 import { SYNC_LIMITS } from '@remanso/core/sync';
-import { In, Repository } from 'typeorm';
+import { In, MoreThanOrEqual, Repository } from 'typeorm';
 import { RecordEntity } from './record.entity';
 
-// One statement. Taking revisions locks the member's counter until commit, so they become visible in
-// order and a pull can never step over one. A stored record yields only to a version that includes its own.
+// One statement. Taking revisions locks the member's counter until commit, so they become visible in order
+// and a pull can never step over one. They keep up with the database's clock, so that a restored backup
+// hands out none twice. A stored record yields only to a version that includes its own.
 const PUSH = `
   WITH counter AS (
-    INSERT INTO revisions VALUES ($1, $2)
-    ON CONFLICT (user_id) DO UPDATE SET latest = revisions.latest + $2
+    INSERT INTO revisions VALUES ($1, (extract(epoch FROM now()) * 1e6)::bigint + $2)
+    ON CONFLICT (user_id) DO UPDATE SET latest = greatest(revisions.latest + $2, EXCLUDED.latest)
     RETURNING latest - $2 AS base
   )
   INSERT INTO records AS stored (user_id, id, kind, revision, version, at, fields, sealed)
@@ -61,18 +62,23 @@ export class RecordsService {
     return { current: (await this.records.findBy({ userId, id: In(keptIds) })).map(toSyncRecord) };
   }
 
-  async pull(userId: string, after: number): Promise<PullPage> {
+  async pull(userId: string, { after, lastId }: PullQuery): Promise<PullPage> {
+    if (lastId && !(await this.records.existsBy({ userId, id: lastId, revision: MoreThanOrEqual(after) }))) {
+      return { records: [], cursor: 0, more: true, wasRewound: true };
+    }
     const most = SYNC_LIMITS.recordsPerPull;
-    const rows = await this.records.query<(RecordEntity & { found: number })[]>(CHANGES, [
+    const nearest = await this.records.query<(RecordEntity & { found: number })[]>(CHANGES, [
       userId,
-      most,
+      most + 1,
       after,
     ]);
+    const rows = nearest.slice(0, most);
     const last = rows.at(-1);
     return {
       records: rows.map(toSyncRecord),
       cursor: last?.revision ?? after,
-      more: rows.length === most || rows.length < (last?.found ?? 0),
+      more: rows.length < (last?.found ?? 0),
+      wasRewound: false,
     };
   }
 

@@ -85,12 +85,17 @@ export interface PushResult {
   current: SyncRecord[];
 }
 
-export const pullQuery = z.object({ after: z.coerce.number().int().min(0).default(0) });
+export const pullQuery = z.object({
+  after: z.coerce.number().int().min(0).default(0),
+  lastId: id.optional(),
+});
 export type PullQuery = z.infer<typeof pullQuery>;
 export interface PullPage {
   records: SyncRecord[];
   cursor: number;
   more: boolean;
+  /** The server no longer has the change that the last pull ended on, so it was restored from a backup. */
+  wasRewound: boolean;
 }
 
 export const recentQuery = z.object({

@@ -1,6 +1,7 @@
 import { randomHex } from '../vault/box';
 import type { Transaction } from './sealed-cache';
 
+export const LIST_PREFIX = 'list.';
 const PAGE_SIZE = 96;
 
 /** A page holds the keys from its own `first` up to the next page's. */
@@ -24,7 +25,7 @@ export class PagedList<Item extends { key: string }> {
 
   constructor(tx: Transaction, name: string) {
     this.tx = tx;
-    this.name = `list.${name}`;
+    this.name = LIST_PREFIX + name;
   }
 
   async count() {

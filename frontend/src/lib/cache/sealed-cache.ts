@@ -1,5 +1,5 @@
 import type { Storage } from '../ports/storage';
-import { openNamed, sealNamed } from '../vault/box';
+import { openNamed, randomHex, sealNamed } from '../vault/box';
 import type { DataKey } from '../vault/vault';
 
 const STORE_VERSION = 1;
@@ -58,11 +58,13 @@ export class SealedCache {
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const values = new Map<string, unknown>();
     const changed = new Set<string>();
+    const damaged = new Map<string, string>();
     const tx: Transaction = {
       getMany: async <Value>(names: string[]) => {
         await this.load(
           names.filter((name) => !values.has(name)),
           values,
+          damaged,
         );
         return names.map((name) => values.get(name) as Value);
       },
@@ -78,27 +80,33 @@ export class SealedCache {
     };
     return this.storage.exclusive(async () => {
       const result = await work(tx);
-      if (changed.size > 0) await this.commit([...changed], values);
+      if (changed.size > 0) await this.commit([...changed], values, damaged);
       return result;
     });
   }
 
-  private async load(names: string[], into: Map<string, unknown>) {
+  private async load(names: string[], into: Map<string, unknown>, damaged: Map<string, string>) {
     if (names.length === 0) return;
     const stored = await this.storage.read(names.map((name) => this.prefix + name));
     names.forEach((name, index) => {
       const sealed = stored[index] ?? null;
       const value = sealed === null ? undefined : openNamed(name, sealed, this.key);
-      into.set(name, sealed !== null && value === undefined ? UNREADABLE : value);
+      if (sealed !== null && value === undefined) damaged.set(name, sealed);
+      into.set(name, damaged.has(name) ? UNREADABLE : value);
     });
   }
 
-  private async commit(names: string[], values: Map<string, unknown>) {
+  private async commit(names: string[], values: Map<string, unknown>, damaged: Map<string, string>) {
     if (this.isClosed) throw new Error('The member has signed out.');
     const changes = names.map((name): [string, string | null] => {
       const value = values.get(name);
       return [this.prefix + name, value === undefined ? null : sealNamed(name, value, this.key)];
     });
+    // What did not open is moved aside, never written over.
+    for (const name of names) {
+      const sealed = damaged.get(name);
+      if (sealed) changes.push([`${this.prefix}damaged.${randomHex(4)}.${name}`, sealed]);
+    }
     await this.storage.write(changes).catch((cause: unknown) => {
       throw new WriteFailedError(undefined, { cause });
     });

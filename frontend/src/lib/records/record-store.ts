@@ -1,13 +1,16 @@
 import type { RecordKind, SyncRecord } from '@remanso/core/contracts';
 import { includes, type Version } from '@remanso/core/sync';
+import chunk from 'es-toolkit/compat/chunk';
 import type { Range } from '../cache/paged-list';
 import { UNREADABLE, UnreadableError, type SealedCache } from '../cache/sealed-cache';
 import type { Vault } from '../vault/vault';
 import { mergeRecords } from './merge';
 import { keyOf, partsOf, RECORD_PREFIX, RecordTable } from './record-table';
 import type { OpenRecord, RecordDraft, RecordHead } from './record-types';
+import { repairLists } from './repair';
 
-const BATCH_SIZE = 100;
+/** How many records are opened or sealed before the screen gets a turn. */
+export const BATCH_SIZE = 100;
 
 export interface StoreChange {
   /** The kinds whose records changed. Empty when only the outbox did. */
@@ -19,6 +22,7 @@ export interface StoreChange {
 export class RecordStore {
   readonly vault: Vault;
   private readonly cache: SealedCache;
+  private hasAskedForCopies = false;
   private readonly listeners = new Set<(change: StoreChange) => void>();
 
   constructor(cache: SealedCache, vault: Vault) {
@@ -35,6 +39,7 @@ export class RecordStore {
   /** Opening is slow on a phone, so ask for a screenful at a time. */
   async open<Kind extends RecordKind>(heads: RecordHead<Kind>[]): Promise<OpenRecord<Kind>[]> {
     const rows = await this.read((table) => table.rows(heads.map((head) => head.id)));
+    if (rows.includes(UNREADABLE)) this.askForCopies();
     return heads.flatMap((head, index) => {
       const row = rows[index];
       if (!row || row === UNREADABLE) return { ...head, version: {}, state: 'unreadable' };
@@ -56,18 +61,23 @@ export class RecordStore {
     return this.read((table) => table.list(kind, group).count());
   }
 
-  /** Hands over every readable record of every kind, a batch at a time, with the share done so far. */
-  async visitAll(
-    visit: (batch: (OpenRecord<RecordKind> & { kind: RecordKind })[], done: number) => Promise<void>,
-  ) {
-    const ids = (await this.cache.names(RECORD_PREFIX)).map((name) => name.slice(RECORD_PREFIX.length));
-    for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-      const rows = await this.read((table) => table.rows(ids.slice(start, start + BATCH_SIZE)));
-      const batch = rows.flatMap((row) =>
+  async allIds() {
+    return (await this.cache.names(RECORD_PREFIX)).map((name) => name.slice(RECORD_PREFIX.length));
+  }
+
+  /** Hands over the records of every kind in batches, with the share done. Resolves with how many were damaged. */
+  async visitAll(visit: (batch: (OpenRecord<RecordKind> & { kind: RecordKind })[], done: number) => void) {
+    const batches = chunk(await this.allIds(), BATCH_SIZE);
+    let damaged = 0;
+    for (const [index, ids] of batches.entries()) {
+      const rows = await this.read((table) => table.rows(ids));
+      damaged += rows.filter((row) => row === UNREADABLE).length;
+      const live = rows.flatMap((row) =>
         row !== UNREADABLE && row?.fields ? { ...this.opened(row), kind: row.kind } : [],
       );
-      await visit(batch, (start + rows.length) / ids.length);
+      visit(live, (index + 1) / batches.length);
     }
+    return damaged;
   }
 
   /** Resolves once the record is on disk, with the version to base the next edit on. */
@@ -106,8 +116,15 @@ export class RecordStore {
     return () => void this.listeners.delete(listener);
   }
 
-  read<Result>(work: (table: RecordTable) => Promise<Result>) {
-    return this.cache.transaction((tx) => work(new RecordTable(tx)));
+  async read<Result>(work: (table: RecordTable) => Promise<Result>) {
+    const attempt = () => this.cache.transaction((tx) => work(new RecordTable(tx)));
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!(error instanceof UnreadableError)) throw error;
+      await repairLists(this.cache);
+      return attempt();
+    }
   }
 
   async write<Result>(origin: StoreChange['origin'], work: (table: RecordTable) => Promise<Result>) {
@@ -117,6 +134,15 @@ export class RecordStore {
     }));
     for (const listener of this.listeners) listener({ kinds, origin });
     return result;
+  }
+
+  /** Has the next sync pull everything, so that damaged rows are replaced by the server's. Once per launch. */
+  private askForCopies() {
+    if (this.hasAskedForCopies) return;
+    this.hasAskedForCopies = true;
+    this.write('device', async (table) => table.setCursor(undefined)).catch(
+      () => (this.hasAskedForCopies = false),
+    );
   }
 
   private sealed<Kind extends RecordKind>(

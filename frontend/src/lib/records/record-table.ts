@@ -2,10 +2,20 @@ import type { RecordKind, SyncRecord } from '@remanso/core/contracts';
 import type { RefusalCode } from '@remanso/core/refusals';
 import { nextVersion, type Version } from '@remanso/core/sync';
 import { PagedList } from '../cache/paged-list';
-import type { Transaction } from '../cache/sealed-cache';
+import { UNREADABLE, type Transaction } from '../cache/sealed-cache';
 import { randomHex } from '../vault/box';
 
 export const RECORD_PREFIX = 'record.';
+
+const [CURSOR, WRITER] = ['cursor', 'writer'];
+export const BOOKKEEPING = [CURSOR, WRITER];
+
+/** How far this device has pulled. `lastId` is the record it ended on, by which a restored backup is noticed. */
+interface Cursor {
+  after: number;
+  lastId: string;
+  more: boolean;
+}
 
 export const keyOf = ({ at, id }: { at: string; id: string }) => `${at}|${id}`;
 
@@ -55,8 +65,9 @@ export class RecordTable {
 
   /** Stores a record as it stands, with nothing left to send. */
   async put(record: SyncRecord) {
-    const old = await this.row(record.id);
-    if (old) {
+    const [old] = await this.rows([record.id]);
+    if (old === UNREADABLE) await this.unlist(record);
+    else if (old) {
       if (old.fields) await this.list(old.kind, groupOf(old)).remove(keyOf(old));
       await this.settle(old);
     }
@@ -71,12 +82,28 @@ export class RecordTable {
     await this.parked.remove(keyOf(record));
   }
 
+  cursor() {
+    return this.tx.get<Cursor>(CURSOR);
+  }
+
+  /** Undefined pulls everything again. */
+  setCursor(cursor: Cursor | undefined) {
+    this.tx.set(CURSOR, cursor);
+  }
+
+  /** A damaged row no longer says where it was listed, so the lists are searched for it. */
+  private async unlist(record: SyncRecord) {
+    for (const list of [this.list(record.kind, groupOf(record)), this.outbox, this.parked]) {
+      for (const { key } of await list.read()) if (partsOf(key).id === record.id) await list.remove(key);
+    }
+  }
+
   /** This device's name in versions. It lives with the records, so an emptied store gets a new one. */
   private async writer() {
-    const stored = await this.tx.get<string>('writer');
+    const stored = await this.tx.get<string>(WRITER);
     if (stored) return stored;
     const writer = randomHex(6);
-    this.tx.set('writer', writer);
+    this.tx.set(WRITER, writer);
     return writer;
   }
 }

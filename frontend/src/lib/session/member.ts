@@ -6,6 +6,7 @@ import { recordsKey } from '../records/use-records';
 import { services } from '../services';
 import { SyncLoop } from '../sync/sync-loop';
 import { syncRecords } from '../sync/sync-records';
+import { SYNC_STATE_KEY } from '../sync/sync-state';
 import { syncKeys } from '../vault/sync-keys';
 import { Vault, type DataKey } from '../vault/vault';
 import { syncProfile } from './profile';
@@ -35,6 +36,7 @@ export function openMember(userId: string, deviceKey: DataKey, ring: DataKey[]):
   const stopWaking = services().onWake(() => sync.soon());
   const stopListening = records.subscribe(({ kinds, origin }) => {
     for (const kind of kinds) void readAgain(recordsKey(kind));
+    void readAgain(SYNC_STATE_KEY);
     if (origin === 'device') sync.soon();
   });
   sync.soon();

@@ -10,8 +10,9 @@ import type { Vault } from '../vault/vault';
 export async function receive(table: RecordTable, vault: Vault, fromServer: SyncRecord[]) {
   const rows = await table.rows(fromServer.map((record) => record.id));
   for (const [index, theirs] of fromServer.entries()) {
-    const ours = rows[index];
-    if (ours === UNREADABLE) continue;
+    const row = rows[index];
+    // The server's copy stands in for one that no longer opens. The cache keeps the damaged one aside.
+    const ours = row === UNREADABLE ? undefined : row;
     const serverHasOurs = !ours || includes(theirs.version, ours.version);
     const weHaveTheirs = ours && includes(ours.version, theirs.version);
 
