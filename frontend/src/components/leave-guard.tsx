@@ -3,12 +3,14 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './sheet';
+import { useUnloadWarning } from './use-unload-warning';
 
 /** Asks before a back button or gesture throws away unsaved work. */
 export function LeaveGuard({ when }: { when: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  useUnloadWarning(when);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
 
   if (!leaving) return null;
