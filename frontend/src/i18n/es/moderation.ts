@@ -1,3 +1,78 @@
 import type { Catalogue } from '../catalogue';
 
-export const moderation: Catalogue['moderation'] = {};
+export const moderation: Catalogue['moderation'] = {
+  staffOnly: {
+    title: 'Esto no es para tu cuenta',
+    moderator: 'Solo el equipo de moderación puede abrir esta parte de Remanso.',
+    admin: 'Solo el equipo de administración puede abrir esta parte de Remanso.',
+  },
+  sections: { queue: 'Pendientes', companion: 'Compañía', suspensions: 'Suspensiones', history: 'Historial' },
+  empty: {
+    queue: {
+      title: 'No hay nada pendiente',
+      detail: 'Aquí aparecerán los reportes y avisos, primero los más urgentes.',
+    },
+    companion: {
+      title: 'No hay respuestas reportadas',
+      detail: 'Aquí aparecerán las respuestas de la IA que alguien reporte.',
+    },
+    suspensions: {
+      title: 'No hay suspensiones',
+      detail: 'Las suspensiones quedan aquí hasta que se levantan.',
+    },
+    history: { title: 'Aún no hay decisiones', detail: 'Cada decisión queda registrada aquí con su motivo.' },
+  },
+  item: {
+    story: 'Historia',
+    reply: 'Respuesta',
+    queued: 'llegó {{ago}}',
+    inReplyTo: 'En respuesta a',
+    worried_one: 'Le preocupa a {{count}} persona',
+    worried_other: 'Les preocupa a {{count}} personas',
+    careOffered: 'Ya se le ofreció la tarjeta de ayuda a quien lo escribió.',
+    screened: 'Detectada por el filtro de palabras',
+    status: { visible: 'Visible', hidden: 'Oculta', deleted: 'Eliminada' },
+    deletedText: 'El texto se eliminó.',
+    deletedAccount: 'Cuenta eliminada',
+    suspended: 'Con suspensión',
+    mine: 'Lo escribiste tú, así que debe decidir otra persona de moderación.',
+    openThread: 'Abrir la conversación',
+    earlier: 'Decisiones previas sobre este alias',
+    noEarlier: 'Sin decisiones previas sobre este alias',
+  },
+  reports: {
+    count_one: '{{count}} reporte',
+    count_other: '{{count}} reportes',
+    dismissed_one: 'Remitente: {{count}} reporte descartado antes',
+    dismissed_other: 'Remitente: {{count}} reportes descartados antes',
+    sender: 'Remitente de un reporte',
+    showAll: 'Ver más reportes',
+  },
+  actions: {
+    hide: 'Ocultar',
+    keepHidden: 'Dejar oculta',
+    uphold: 'Confirmar',
+    restore: 'Restaurar',
+    keep: 'Mantener',
+    dismiss: 'Descartar',
+    suspend: 'Suspender alias',
+    suspend_sender: 'Suspender remitente',
+    lift: 'Levantar suspensión',
+    review: 'Marcar como revisada',
+  },
+  chooseReason: 'Elige el motivo. Se aplica de inmediato.',
+  done: {
+    hide: 'Se ocultó',
+    restore: 'Se restauró',
+    keep: 'Se mantuvo',
+    suspend: 'Alias suspendido',
+    suspend_sender: 'Se suspendió a quien reportó',
+    lift: 'Suspensión levantada',
+    review: 'Respuesta de la IA revisada',
+  },
+  companion: {
+    note: 'Nada vincula esta respuesta con una persona. Su texto se borra al revisarla.',
+    reasons: { harmful: 'Dañina', wrong: 'Incorrecta', unkind: 'Poco amable', other: 'Otro motivo' },
+  },
+  ruledBy: 'Por {{alias}}',
+};

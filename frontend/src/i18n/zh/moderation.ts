@@ -1,3 +1,66 @@
 import type { Catalogue } from '../catalogue';
 
-export const moderation: Catalogue['moderation'] = {};
+export const moderation: Catalogue['moderation'] = {
+  staffOnly: {
+    title: '你的账号无法使用此页面',
+    moderator: '只有审核员可以打开静湾的这个部分。',
+    admin: '只有管理员可以打开静湾的这个部分。',
+  },
+  sections: { queue: '待处理', companion: '陪伴', suspensions: '禁言中', history: '记录' },
+  empty: {
+    queue: { title: '没有待处理的内容', detail: '举报和担心会显示在这里，最紧急的排在最前。' },
+    companion: { title: '没有被举报的回复', detail: '成员举报的 AI 回复会显示在这里。' },
+    suspensions: { title: '没有人被禁言', detail: '禁言在解除之前会一直列在这里。' },
+    history: { title: '还没有处理记录', detail: '每次处理及其原因都会记录在这里。' },
+  },
+  item: {
+    story: '故事',
+    reply: '回复',
+    queued: '{{ago}}进入队列',
+    inReplyTo: '所回复的故事',
+    worried_other: '{{count}} 人表示担心',
+    careOffered: '已向作者提供求助卡片。',
+    screened: '用词检查发现问题',
+    status: { visible: '可见', hidden: '已隐藏', deleted: '已删除' },
+    deletedText: '文字已删除。',
+    deletedAccount: '已注销的账号',
+    suspended: '已禁言',
+    mine: '这是你写的内容，需要由其他审核员处理。',
+    openThread: '打开完整对话',
+    earlier: '此化名以往的处理记录',
+    noEarlier: '此化名没有处理记录',
+  },
+  reports: {
+    count_other: '{{count}} 次举报',
+    dismissed_other: '举报人此前有 {{count}} 次举报被驳回',
+    sender: '某位举报人',
+    showAll: '查看更多举报',
+  },
+  actions: {
+    hide: '隐藏',
+    keepHidden: '保持隐藏',
+    uphold: '举报成立',
+    restore: '恢复',
+    keep: '保留',
+    dismiss: '驳回',
+    suspend: '禁言此化名',
+    suspend_sender: '禁言举报人',
+    lift: '解除禁言',
+    review: '标为已处理',
+  },
+  chooseReason: '请选择原因，选择后立即生效。',
+  done: {
+    hide: '已隐藏',
+    restore: '已恢复',
+    keep: '已保留',
+    suspend: '化名已禁言',
+    suspend_sender: '举报人已禁言',
+    lift: '禁言已解除',
+    review: 'AI 回复已处理',
+  },
+  companion: {
+    note: '这条回复与任何成员都没有关联，处理后文字即被清除。',
+    reasons: { harmful: '有害', wrong: '有误', unkind: '不友善', other: '其他' },
+  },
+  ruledBy: '处理人：{{alias}}',
+};

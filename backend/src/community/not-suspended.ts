@@ -1,0 +1,13 @@
+import { UseGuards, type ExecutionContext } from '@nestjs/common';
+import type { CallerRequest } from '../access/access';
+import { Refusal } from '../http/refusal';
+
+/** Closes a route or controller to a suspended alias. It runs after the access guard has read the caller. */
+export const NotSuspended = () =>
+  UseGuards({
+    canActivate(context: ExecutionContext) {
+      if (context.switchToHttp().getRequest<CallerRequest>().caller?.suspended)
+        throw new Refusal('suspended');
+      return true;
+    },
+  });
