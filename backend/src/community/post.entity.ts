@@ -7,7 +7,7 @@ import { Column, Entity, PrimaryColumn } from 'typeorm';
 export class PostEntity {
   @PrimaryColumn('uuid') id!: string;
   /** The order of arrival, which lists page by. */
-  @Column('bigint', { insert: false, update: false }) seq!: number;
+  @Column({ type: 'bigint', insert: false, update: false }) seq!: number;
   @Column('uuid', { nullable: true }) storyId!: string | null;
   @Column('uuid', { nullable: true }) authorId!: string | null;
   @Column('text', { nullable: true }) topic!: Topic | null;

@@ -6,7 +6,7 @@ import { Column, Entity, PrimaryColumn } from 'typeorm';
 @Entity('companion_reports')
 export class CompanionReportEntity {
   @PrimaryColumn('uuid') id!: string;
-  @Column('bigint', { insert: false, update: false }) seq!: number;
+  @Column({ type: 'bigint', insert: false, update: false }) seq!: number;
   /** Null once reviewed. */
   @Column('text', { nullable: true }) text!: string | null;
   @Column('text') language!: Language;

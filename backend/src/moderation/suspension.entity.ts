@@ -8,7 +8,7 @@ import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 @Entity('suspensions')
 export class SuspensionEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
-  @Column('bigint', { insert: false, update: false }) seq!: number;
+  @Column({ type: 'bigint', insert: false, update: false }) seq!: number;
   @Column('uuid') memberId!: string;
   @Column('boolean') isAboutSender!: boolean;
   @Column('text') reason!: RulingReason;

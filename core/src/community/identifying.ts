@@ -16,7 +16,7 @@ const PATTERNS: [IdentifyingDetail | 'harmless', RegExp][] = [
   ['handle', new RegExp(`\\b(?:${NETWORKS})(?: id)? (?:is |es )?[a-z]{1,30}(?:[_\\d]|\\.[a-z])[\\w.]*`, 'g')],
   ['handle', /(?:微信|微博|抖音|小红书|\b(?:vx|wx|qq))(?:号|账号)?[是: ]{0,3}[a-z\d][\w-]{4,}/g],
   ['harmless', /\b(?:\d{4}([-/.])\d\d?\1\d\d?|\d\d?([-/.])\d\d?\2\d{4})\b(?![-.]\d)/g],
-  ['harmless', /\b(?:19|20)\d\d(?:(?: ?- ?| )(?:19|20)\d\d)+\b|\b\d{1,3}(?:[., ]?\d{3})?[., ]?000\b/g],
+  ['harmless', /\b(?:19|20)\d\d(?:(?: ?- ?| )(?:19|20)\d\d)+\b|\b\d\d?[. ]?\d{3}[. ]?000\b/g],
   ['phone', /\d(?:[ ().-]{0,2}\d){6,}/g],
 ];
 
