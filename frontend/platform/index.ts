@@ -1,9 +1,11 @@
 import './device/polyfills';
 import { openURL } from 'expo-linking';
 import type { Services } from '@/lib/services';
+import { biometrics } from './device/biometrics';
 import { files, removeSharedFiles } from './device/files';
 import { loadFonts } from './device/fonts';
 import { identity } from './device/identity';
+import { notifier } from './device/notifier';
 import { secrets } from './device/secrets';
 import { storage } from './device/storage';
 import { onWake } from './device/wake';
@@ -17,6 +19,8 @@ export const platformServices: Services = {
   secrets,
   storage,
   files,
+  biometrics,
+  notifier,
   identity,
   loadFonts,
   onWake,

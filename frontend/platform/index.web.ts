@@ -3,6 +3,7 @@ import { files } from './browser/files';
 import { loadFonts } from './browser/fonts';
 import { identity } from './browser/identity';
 import { openLink } from './browser/links';
+import { biometrics, notifier } from './browser/phone-only';
 import { secrets } from './browser/secrets';
 import { storage } from './browser/storage';
 import { onWake } from './browser/wake';
@@ -13,6 +14,8 @@ export const platformServices: Services = {
   secrets,
   storage,
   files,
+  biometrics,
+  notifier,
   identity,
   loadFonts,
   onWake,

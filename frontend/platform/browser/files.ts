@@ -15,8 +15,8 @@ export const files: Files = {
       release: () => URL.revokeObjectURL(uri),
     };
   },
-  async share(name, parts) {
-    const href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
+  async share(name, text) {
+    const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
   },

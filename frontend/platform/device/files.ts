@@ -23,12 +23,12 @@ export const files: Files = {
     const copy = new File(picked.uri);
     return { name: picked.name, size: copy.size, read: () => copy.bytes(), release: () => copy.delete() };
   },
-  async share(name, parts) {
+  async share(name, text) {
     clearTimeout(removal);
     try {
       const file = new File(sharedFolder(), name);
       file.create({ intermediates: true, overwrite: true });
-      file.write(parts.join(''));
+      file.write(text);
       await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
     } finally {
       removal = setTimeout(removeSharedFiles, READING_TIME_MS);

@@ -1,6 +1,8 @@
 import type { Language } from '@remanso/core/languages';
+import type { Biometrics } from './ports/biometrics';
 import type { Files } from './ports/files';
 import type { Identity } from './ports/identity';
+import type { Notifier } from './ports/notifier';
 import type { OpenSocket } from './ports/socket';
 import type { SecretStore, Storage } from './ports/storage';
 
@@ -12,6 +14,8 @@ export interface Services {
   storage: Storage;
   openSocket: OpenSocket;
   files: Files;
+  biometrics: Biometrics;
+  notifier: Notifier;
   identity: Identity;
   /** Cryptographically strong. */
   randomBytes(length: number): Uint8Array;

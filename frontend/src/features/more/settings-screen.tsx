@@ -7,8 +7,11 @@ import { LanguageChoice } from '@/components/language-choice';
 import { FailureNotice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { AccountSettings } from '@/features/account/account-settings';
+import { LockSettings } from '@/features/lock/lock-settings';
+import { ReminderSettings } from '@/features/reminders/reminder-settings';
 import { changeProfile } from '@/lib/session/profile';
 import { useProfile } from '@/store/session';
 
@@ -29,16 +32,28 @@ export function SettingsScreen() {
         </Text>
         <FailureNotice error={change.error} />
       </Card>
-      <Row
-        icon="ban-outline"
-        title={t('shell.settings.blocked')}
-        onPress={() => router.push('/settings/blocked')}
-      />
-      <Row
-        icon="download-outline"
-        title={t('shell.settings.import')}
-        onPress={() => router.push('/import')}
-      />
+      <ReminderSettings />
+      <Section title={t('data.privacy.title')}>
+        <LockSettings />
+        <Row icon="eye-outline" title={t('data.privacy.row')} onPress={() => router.push('/privacy')} />
+        <Row
+          icon="ban-outline"
+          title={t('shell.settings.blocked')}
+          onPress={() => router.push('/settings/blocked')}
+        />
+      </Section>
+      <Section title={t('data.section')}>
+        <Row
+          icon="download-outline"
+          title={t('shell.settings.import')}
+          onPress={() => router.push('/import')}
+        />
+        <Row
+          icon="share-outline"
+          title={t('data.export.title')}
+          onPress={() => router.push('/settings/export')}
+        />
+      </Section>
       <AccountSettings />
     </Screen>
   );

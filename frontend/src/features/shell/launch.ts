@@ -1,8 +1,10 @@
 import { create } from 'zustand';
+import { restoreLock } from '@/features/lock/lock';
 import { watchContent } from '@/lib/content/updates';
 import { services } from '@/lib/services';
 import { resumeSession } from '@/lib/session/lifecycle';
 import { setRandomSource } from '@/lib/vault/box';
+import { useSession } from '@/store/session';
 import { loadSettings } from '@/store/settings';
 
 export const useLaunch = create<{ stage: 'reading' | 'ready' | 'failed' }>(() => ({ stage: 'reading' }));
@@ -16,6 +18,8 @@ export async function launch() {
     // An unsafe server address stops the app here, before anything can be sent to it.
     services().apiUrl();
     await resumeSession();
+    const { member } = useSession.getState();
+    if (member) await restoreLock(member.userId);
     useLaunch.setState({ stage: 'ready' });
   } catch (error) {
     console.error(error);

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { ToastHost } from '@/components/toast';
 import { colors } from '@/design-system/tokens';
+import { LockGate } from '@/features/lock/lock-gate';
 import { queryClient } from '@/lib/query-client';
 import { useIsSignedIn } from '@/store/session';
 import { ErrorScreen } from './error-screen';
@@ -27,15 +28,17 @@ export function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={theme}>
         <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="(app)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-        </Stack>
-        <ToastHost />
+        <LockGate>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+          </Stack>
+          <ToastHost />
+        </LockGate>
       </ThemeProvider>
     </QueryClientProvider>
   );

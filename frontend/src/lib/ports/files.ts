@@ -11,5 +11,5 @@ export interface Files {
   /** Null when the member cancels. */
   pick(): Promise<PickedFile | null>;
   /** Hands a JSON file to the share sheet, or to the browser as a download, and keeps no copy. */
-  share(name: string, parts: string[]): Promise<void>;
+  share(name: string, text: string): Promise<void>;
 }
