@@ -7,35 +7,40 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { toFieldProblems } from '@remanso/core/refusals';
 import { AppModule, type ServerParts } from './app.module';
 import { createSocketAdapter } from './companion/socket-adapter';
+import { BODY_LIMITS, refuseSprawlingBodies } from './http/body-limits';
 import { Refusal } from './http/refusal';
 import { RefusalFilter } from './http/refusal.filter';
 import { forNest } from './logging/logger';
-
-const BODY_LIMIT_BYTES = 1024 * 1024;
+import { Metrics } from './operations/metrics';
 
 /** Builds the whole server, ready to listen. Production, development and tests differ only in `parts`. */
 export async function createServer(parts: ServerParts): Promise<NestFastifyApplication> {
   const { settings, logger } = parts;
   const http = new FastifyAdapter({
-    bodyLimit: BODY_LIMIT_BYTES,
+    bodyLimit: BODY_LIMITS.bytes,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
-  });
-  // The route's pattern, never its URL: paths and queries can name a member's records.
-  http.getInstance().addHook('onResponse', (request, reply, done) => {
-    const { method, routeOptions } = request;
-    logger.info({
-      method,
-      route: routeOptions.url,
-      status: reply.statusCode,
-      ms: Math.round(reply.elapsedTime),
-    });
-    done();
   });
 
   const app = await NestFactory.create<NestFastifyApplication>(AppModule.with(parts), http, {
     logger: forNest(logger),
     abortOnError: false,
   });
+  const { requests } = app.get(Metrics);
+  http
+    .getInstance()
+    .addHook('onRequest', (_request, reply, done) => {
+      // Browsers and phones would otherwise keep answers on disk, outside the sealed cache.
+      reply.header('cache-control', 'no-store');
+      done();
+    })
+    .addHook('preValidation', refuseSprawlingBodies)
+    .addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+      // The route's pattern, never its URL: paths and queries can name a member's records.
+      const request = { method, route: routeOptions.url ?? 'unknown', status: statusCode };
+      requests.observe(request, elapsedTime / 1000);
+      logger.info({ ...request, ms: Math.round(elapsedTime) });
+      done();
+    });
   await app.register(helmet);
   app.enableCors({
     origin: settings.WEB_ORIGINS,

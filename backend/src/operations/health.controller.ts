@@ -8,11 +8,18 @@ import { Refusal } from '../http/refusal';
 export class HealthController {
   constructor(private readonly database: DataSource) {}
 
+  /** Readiness: whether this process can serve members now. */
   @Get()
-  async check() {
+  async ready() {
     await this.database.query('SELECT 1').catch(() => {
       throw new Refusal('unavailable');
     });
+    return { status: 'ok' };
+  }
+
+  /** Liveness. It ignores the database, since a restart would not bring that back. */
+  @Get('live')
+  live() {
     return { status: 'ok' };
   }
 }
