@@ -1,3 +1,15 @@
-import type { ConfigContext } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins.js';
 
-export default ({ config }: ConfigContext) => ({ ...config, extra: { apiUrl: process.env.API_URL } });
+/** Android's default of 6 MB is too small for a long journal. */
+const ANDROID_STORAGE_MB = '512';
+
+export default ({ config }: ConfigContext) =>
+  withGradleProperties({ ...(config as ExpoConfig), extra: { apiUrl: process.env.API_URL } }, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      ANDROID_STORAGE_MB,
+    );
+    return gradle;
+  });

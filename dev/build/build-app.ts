@@ -6,6 +6,7 @@ import { safeApiUrl } from '../../frontend/platform/api-address';
 import { fromRoot } from '../paths';
 import { devSourcesIn } from './dev-sources';
 import { expoExport } from './expo-export';
+import { addServiceWorker } from './service-worker';
 
 async function sourceMapsIn(folder: string) {
   const files = await readdir(fromRoot(folder), { recursive: true });
@@ -27,5 +28,6 @@ await runCommand(async () => {
       throw new SetupError(`${path.basename(map, '.map')} holds development code: ${strays.join(', ')}`);
   }
   await Promise.all(appMaps.map((map) => rm(map)));
+  await addServiceWorker(fromRoot('frontend/dist'));
   console.log(`Built the web, iOS and Android bundles in frontend/dist, for the server at ${API_URL}.`);
 });
