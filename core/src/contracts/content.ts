@@ -2,32 +2,36 @@ import * as z from 'zod';
 import {
   ALLERGENS,
   BODY_AREAS,
+  CONTENT_LIMITS as LIMITS,
   EXERCISE_CATEGORIES,
   MEAL_SLOTS,
   PLAN_DAYS,
   PLAN_PERIODS,
   REMINDER_TONES,
+  type OfflineKind,
 } from '../content';
+import { rows, wholeNumber } from './content-fields';
 import { contentId, language, text, translatable } from './fields';
 import { hotline } from './hotline';
-
-const rows = <Row extends z.ZodType>(row: Row, most: number) =>
-  z.array(row).min(1, 'required').max(most, 'too_many');
 
 export const exercise = z
   .object({
     id: contentId,
     category: z.enum(EXERCISE_CATEGORIES),
-    title: translatable(60),
-    summary: translatable(240),
-    minutes: z.int().min(1).max(60),
+    title: translatable(LIMITS.title),
+    summary: translatable(LIMITS.summary),
+    minutes: wholeNumber(LIMITS.minutes),
     /** Seconds of each phase. An exercise with a pattern repeats it; any other plays its steps. */
     pattern: z
-      .object({ in: z.int().min(1).max(20), hold: z.int().min(0).max(20), out: z.int().min(1).max(20) })
+      .object({
+        in: wholeNumber(LIMITS.breathSeconds),
+        hold: wholeNumber(LIMITS.holdSeconds),
+        out: wholeNumber(LIMITS.breathSeconds),
+      })
       .nullable(),
     steps: z
-      .array(z.object({ text: translatable(400), seconds: z.int().min(3).max(900) }))
-      .max(40, 'too_many'),
+      .array(z.object({ text: translatable(LIMITS.stepText), seconds: wholeNumber(LIMITS.stepSeconds) }))
+      .max(LIMITS.steps, 'too_many'),
   })
   .refine(({ pattern, steps }) => pattern !== null || steps.length > 0, {
     path: ['steps'],
@@ -37,33 +41,41 @@ export type Exercise = z.infer<typeof exercise>;
 
 const meal = z.object({
   slot: z.enum(MEAL_SLOTS),
-  name: translatable(100),
-  moodAim: translatable(120),
-  ingredients: translatable(240),
+  name: translatable(LIMITS.mealName),
+  moodAim: translatable(LIMITS.moodAim),
+  ingredients: translatable(LIMITS.ingredients),
   allergens: z.array(z.enum(ALLERGENS)).max(ALLERGENS.length, 'too_many'),
 });
 export type Meal = z.infer<typeof meal>;
 
 const meals = rows(meal, MEAL_SLOTS.length).refine(
   (day) => new Set(day.map(({ slot }) => slot)).size === day.length,
-  'invalid',
+  'repeated_slot',
 );
 
-export const mealPlan = z.object({
-  id: contentId,
-  period: z.enum(PLAN_PERIODS),
-  title: translatable(60),
-  summary: translatable(240),
-  days: rows(z.object({ day: z.int().min(1).max(PLAN_DAYS.monthly), meals }), PLAN_DAYS.monthly),
-});
+export const mealPlan = z
+  .object({
+    id: contentId,
+    period: z.enum(PLAN_PERIODS),
+    title: translatable(LIMITS.title),
+    summary: translatable(LIMITS.summary),
+    /** Numbered by their place in the list. */
+    days: rows(z.object({ day: z.int(), meals }), PLAN_DAYS.monthly).overwrite((days) =>
+      days.map((day, index) => ({ ...day, day: index + 1 })),
+    ),
+  })
+  .refine(({ period, days }) => days.length === PLAN_DAYS[period], {
+    path: ['days'],
+    error: 'days_of_period',
+  });
 export type MealPlan = z.infer<typeof mealPlan>;
 
 export const biodecodingEntry = z.object({
   id: contentId,
   bodyArea: z.enum(BODY_AREAS),
-  signal: translatable(80),
-  theme: translatable(500),
-  questions: rows(translatable(240), 8),
+  signal: translatable(LIMITS.signal),
+  theme: translatable(LIMITS.theme),
+  questions: rows(translatable(LIMITS.question), LIMITS.questions),
 });
 export type BiodecodingEntry = z.infer<typeof biodecodingEntry>;
 
@@ -71,11 +83,10 @@ export const reminderText = z.object({
   id: contentId,
   language,
   tone: z.enum(REMINDER_TONES),
-  text: text(1, 140),
+  text: text(1, LIMITS.reminderText),
 });
 export type ReminderText = z.infer<typeof reminderText>;
 
-/** The kinds that ship in the app, and that it keeps up to date for offline use. */
 export const offlineContent = {
   hotlines: hotline,
   exercises: exercise,
@@ -83,5 +94,23 @@ export const offlineContent = {
   biodecoding: biodecodingEntry,
   reminderTexts: reminderText,
 };
-export type OfflineKind = keyof typeof offlineContent;
+export type { OfflineKind };
 export type OfflineItem<Kind extends OfflineKind> = z.infer<(typeof offlineContent)[Kind]>;
+
+export const offlineKind = z.object(offlineContent).keyof();
+
+export interface ContentList<Kind extends OfflineKind> {
+  edition: string;
+  count: number;
+  items: OfflineItem<Kind>[];
+}
+
+/** An edited list that may replace a device's copy: whole, valid, and for hotlines never empty. */
+export const editedList = <Kind extends OfflineKind>(kind: Kind) =>
+  z
+    .object({
+      edition: z.hex().min(1),
+      count: z.int().min(kind === 'hotlines' ? 1 : 0),
+      items: z.array(offlineContent[kind]),
+    })
+    .refine(({ count, items }) => items.length === count) as z.ZodType<ContentList<Kind>>;

@@ -1,27 +1,40 @@
 import * as z from 'zod';
+import { HOTLINE_LIMITS as LIMITS } from '../hotline-upkeep';
 import { HOTLINE_CHANNELS } from '../hotlines';
+import { wholeNumber } from './content-fields';
 import { calendarDate, contentId, country, text, translatable } from './fields';
 
-export const hotline = z.object({
+const line = z.object({
   id: contentId,
   country,
-  name: translatable(120),
+  name: translatable(LIMITS.name),
   /** The number as it is printed. */
-  phone: text(1, 40),
+  phone: text(1, LIMITS.phone),
   /** The number as it is dialled: a string, since it can start with 0. International digits for WhatsApp. */
-  dial: z.string('required').regex(/^[+*#]?\d{2,15}$/, 'invalid'),
+  dial: z
+    .string('required')
+    .trim()
+    .regex(/^[+*#]?\d{2,15}$/, 'invalid'),
   channel: z.enum(HOTLINE_CHANNELS),
-  menuOption: text(1, 10).nullable(),
-  smsKeyword: text(1, 20).nullable(),
+  menuOption: text(1, LIMITS.menuOption).nullable(),
+  smsKeyword: text(1, LIMITS.smsKeyword).nullable(),
   /** Local time. Null when the line does not state its hours. */
-  hours: translatable(120).nullable(),
-  languages: z.array(z.string().regex(/^[a-z]{2}$/)).max(12, 'too_many'),
-  region: translatable(80).nullable(),
+  hours: translatable(LIMITS.hours).nullable(),
+  languages: z.array(z.string().regex(/^[a-z]{2}$/)).max(LIMITS.languages, 'too_many'),
+  region: translatable(LIMITS.region).nullable(),
   isEmergency: z.boolean(),
   /** Lower comes first within a country. */
-  priority: z.int().min(0).max(10_000),
-  sources: z.array(text(1, 500)).max(10, 'too_many'),
+  priority: wholeNumber(LIMITS.priority),
+  sources: z.array(text(1, LIMITS.source)).max(LIMITS.sources, 'too_many'),
   /** The day someone last reached the line, if anyone has. */
-  confirmedOn: calendarDate.nullable(),
+  confirmedOn: calendarDate.refine((day) => day >= '2000', 'invalid').nullable(),
+});
+
+const significantDigits = (number: string) => number.replace(/\D/g, '').replace(/^0+/, '');
+
+/** Editing only one of the two numbers would show members one line and ring another. */
+export const hotline = line.refine(({ phone, dial }) => dial.endsWith(significantDigits(phone)), {
+  path: ['dial'],
+  error: 'dial_differs',
 });
 export type Hotline = z.infer<typeof hotline>;

@@ -1,4 +1,4 @@
-import { STARTER_HOTLINES } from '@remanso/core/starter/hotlines';
+import { useHotlineStore } from './device-content';
 
 /** Never empty and never loading. It needs no provider, so it works on the error screen too. */
-export const useHotlines = () => STARTER_HOTLINES;
+export const useHotlines = () => useHotlineStore((store) => store.lines);

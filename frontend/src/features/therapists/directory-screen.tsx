@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Chip } from '@/components/chip';
+import { HelpNow } from '@/components/help-now';
+import { Screen } from '@/components/screen';
+import { EmptyState, FailureState, Loaded, Loading } from '@/components/states';
+import { Text } from '@/components/text';
+import { useProfile } from '@/store/session';
+import { FilterBar } from './filter-bar';
+import { TherapistCard } from './therapist-card';
+import { useDirectory, type Filters } from './use-directory';
+
+const FILTER_NAMES = ['specialty', 'modality', 'language', 'country'] as const;
+
+function NobodyFound({ filters, onChange }: { filters: Filters; onChange(changes: Filters): void }) {
+  const { t } = useTranslation();
+  const inUse = FILTER_NAMES.filter((name) => filters[name]);
+  return (
+    <EmptyState
+      icon="heart-outline"
+      title={t(inUse.length > 0 ? 'therapists.empty.title' : 'therapists.empty.none')}
+      detail={t(inUse.length > 0 ? 'therapists.empty.detail' : 'therapists.empty.noneDetail')}
+    >
+      <View className="max-w-full flex-row flex-wrap justify-center gap-2">
+        {inUse.map((name) => (
+          <Chip
+            key={name}
+            label={t(`therapists.filters.${name}.any`)}
+            onPress={() => onChange({ [name]: undefined })}
+          />
+        ))}
+      </View>
+      <Text variant="small" tone="muted" className="pt-2 text-center">
+        {t('therapists.empty.help')}
+      </Text>
+      <HelpNow />
+    </EmptyState>
+  );
+}
+
+export function DirectoryScreen() {
+  const { t } = useTranslation();
+  const { country, language } = useProfile();
+  const [filters, setFilters] = useState<Filters>({ country, language });
+  const change = (changes: Filters) => setFilters({ ...filters, ...changes });
+  const directory = useDirectory(filters);
+  const loadMore = () => void (directory.hasNextPage && directory.fetchNextPage({ cancelRefetch: false }));
+
+  return (
+    <Screen title={t('therapists.title')} scrolls={false}>
+      <FlatList
+        data={directory.data}
+        keyExtractor={(therapist) => therapist.id}
+        renderItem={({ item }) => <TherapistCard therapist={item} />}
+        contentContainerClassName="grow gap-3 pb-6"
+        onEndReached={loadMore}
+        ListHeaderComponent={
+          <View className="gap-3">
+            <FilterBar filters={filters} onChange={change} />
+            <Text variant="small" tone="muted">
+              {t('therapists.intro')}
+            </Text>
+          </View>
+        }
+        ListEmptyComponent={
+          <Loaded query={directory}>{() => <NobodyFound filters={filters} onChange={change} />}</Loaded>
+        }
+        ListFooterComponent={
+          directory.isFetchingNextPage ? (
+            <Loading />
+          ) : directory.isFetchNextPageError ? (
+            <FailureState error={directory.error} onRetry={loadMore} />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
