@@ -16,4 +16,4 @@ export const TAG_GROUPS = {
 export const TAGS = [...TAG_GROUPS.feelings, ...TAG_GROUPS.life] as const;
 export type Tag = (typeof TAGS)[number];
 
-export const JOURNAL_LIMITS = { tags: 5, note: 3000, importedNote: 50_000 } as const;
+export const JOURNAL_LIMITS = { tags: 5, note: 3000, importedNote: 50_000, firstYear: 1900 } as const;

@@ -1,1 +1,1 @@
-export { EntryScreen as default } from '@/features/journal/entry-screen';
+export { EntryScreen as default } from '@/features/journal/entry/entry-screen';

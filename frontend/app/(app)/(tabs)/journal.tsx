@@ -1,3 +1,3 @@
 import { lazyScreen } from '@/components/lazy';
 
-export default lazyScreen(async () => (await import('@/features/journal/journal-screen')).JournalScreen);
+export default lazyScreen(async () => (await import('@/features/journal/screens')).JournalScreen);

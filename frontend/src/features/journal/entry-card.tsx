@@ -1,4 +1,3 @@
-import { subDays } from 'date-fns/subDays';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,19 +6,10 @@ import { CARD } from '@/components/card';
 import { MoodFace } from '@/components/mood-face';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { formatLocal, localDateOf } from '@/lib/dates';
+import { formatLocal } from '@/lib/dates';
 import type { OpenRecord } from '@/lib/records/record-types';
-import { useNow } from '@/lib/use-now';
 import { useLanguage } from '@/store/settings';
-
-function useDayName(localDate: string) {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const now = useNow();
-  if (localDate === localDateOf(now)) return t('common.today');
-  if (localDate === localDateOf(subDays(now, 1))) return t('common.yesterday');
-  return formatLocal(language, localDate.startsWith(String(now.getFullYear())) ? 'day' : 'date', localDate);
-}
+import { useDayName } from './use-days';
 
 export function EntryCard({ entry }: { entry: OpenRecord<'entry'> }) {
   const { t } = useTranslation();

@@ -1,0 +1,65 @@
+import type { Version } from '@remanso/core/sync';
+import { useQuery } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { queryClient } from '@/lib/query-client';
+import { currentMember } from '@/store/session';
+import type { Entry, EntryValues } from './entry-rules';
+
+/** What the member has changed and not yet saved. */
+export interface Draft extends Partial<Omit<EntryValues, 'moment'>> {
+  at?: string;
+  /** The version that the changes began from, so that text which has arrived since is kept beside them. */
+  basedOn?: Version;
+}
+
+const nameOf = (entryId = 'new') => `entry-draft.${entryId}`;
+const HAS_DRAFT = ['has-entry-draft'];
+
+export const readDraft = async (entryId?: string) =>
+  (await currentMember()
+    .cache.get<Draft>(nameOf(entryId))
+    // A draft that does not open must not keep anyone from writing.
+    .catch(() => null)) ?? null;
+
+/** Whether a new entry was begun and not saved. */
+export const useHasWaitingDraft = () =>
+  useQuery({ queryKey: HAS_DRAFT, queryFn: async () => (await readDraft()) !== null, gcTime: 0 }).data;
+
+/** The form's changes, kept sealed on the device as they are made, so that closing the app loses none. */
+export function useDraft(entry: Entry | undefined, first: Draft) {
+  const [draft, setDraft] = useState(first);
+  const [isUnkept, setIsUnkept] = useState(false);
+  const newest = useRef<Draft>(undefined);
+
+  async function keep(next?: Draft) {
+    newest.current = next;
+    try {
+      // When typing outruns the disk, only the newest of the waiting drafts is written.
+      await currentMember().cache.transaction(async (tx) => {
+        if (newest.current === next) tx.set(nameOf(entry?.id), next);
+      });
+      if (newest.current !== next) return;
+      if (!entry) queryClient.setQueryData(HAS_DRAFT, next !== undefined);
+      setIsUnkept(false);
+    } catch {
+      setIsUnkept(next !== undefined);
+    }
+  }
+
+  return {
+    draft,
+    /** The device refused the draft, so leaving now would lose it. */
+    isUnkept,
+    change(change: Draft) {
+      const next = { basedOn: entry?.version, ...draft, ...change };
+      setDraft(next);
+      const isWorthKeeping = entry || next.note || next.tags?.length;
+      void keep(isWorthKeeping ? next : undefined);
+    },
+    startOver(from: Draft) {
+      setDraft(from);
+      void keep();
+    },
+    forget: () => keep(),
+  };
+}
