@@ -1,4 +1,4 @@
-import { button, expect, field, openTab } from '../fixtures';
+import { button, expect, field, openTab, WORDS } from '../fixtures';
 
 export async function writeEntry(page, { mood = 'Good', note = '', tags = [] }) {
   await openTab(page, 'Today');
@@ -7,4 +7,11 @@ export async function writeEntry(page, { mood = 'Good', note = '', tags = [] }) 
   for (const name of tags) await page.getByRole('checkbox', { name }).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('tablist')).toBeVisible();
+}
+
+/** On the Import screen. */
+export async function chooseFile(page, text, words = WORDS.en) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, words.journalImport.choose).click();
+  await (await chooser).setFiles({ name: 'export', mimeType: 'text/plain', buffer: Buffer.from(text) });
 }

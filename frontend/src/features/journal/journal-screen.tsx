@@ -60,7 +60,7 @@ export function JournalScreen() {
     <Screen title={t('shell.tabs.journal')} scrolls={false}>
       <View className="flex-row items-center gap-2 pb-3">
         <View className="flex-1">
-          <ChipChoice
+          <ChipChoice<Period>
             scrolls
             label={t('journal.period.label')}
             options={PERIODS}

@@ -8,6 +8,7 @@ import { headsIn, recentDays } from '../days';
 import { useToday } from '../use-days';
 import { MoodChart } from './mood-chart';
 import { PatternsCard } from './patterns-card';
+import { Stepper } from './stepper';
 import { WeekdaysCard } from './weekdays-card';
 import { YearOfDays } from './year-of-days';
 
