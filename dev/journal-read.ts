@@ -24,12 +24,13 @@ const file = path.resolve(name);
 const found = await stat(file).catch(() => undefined);
 if (!found?.isFile()) fail(`There is no file at ${file}.`);
 
-const { entries, skipped, leftOut } = await readJournal({ size: found.size, read: () => readFile(file) }).catch(
-  (error: unknown) => {
-    if (!(error instanceof FileRefusal)) throw error;
-    return fail(t(`journalImport.refused.${error.problem}`, { ...IMPORT_LIMITS, detail: error.detail }));
-  },
-);
+const { entries, skipped, leftOut } = await readJournal({
+  size: found.size,
+  read: () => readFile(file),
+}).catch((error: unknown) => {
+  if (!(error instanceof FileRefusal)) throw error;
+  return fail(t(`journalImport.refused.${error.problem}`, { ...IMPORT_LIMITS, detail: error.detail }));
+});
 
 for (const { localDate, localTime, mood, tags, note } of entries) {
   const score = typeof mood === 'number' ? mood : null;
@@ -39,4 +40,5 @@ for (const { number, problem, excerpt } of skipped) {
   const reason = t(`journalImport.skipped.${problem}`, { limit: JOURNAL_LIMITS.importedNote });
   console.error(t('journalImport.skipped.row', { number, reason }), JSON.stringify(excerpt));
 }
-if (leftOut.columns?.length) console.error(t('journalImport.leftOut.columns', { names: leftOut.columns.join(', ') }));
+if (leftOut.columns?.length)
+  console.error(t('journalImport.leftOut.columns', { names: leftOut.columns.join(', ') }));

@@ -51,7 +51,10 @@ const MOMENTS: Record<MoodScore, [tags: Tag[], note: string][]> = {
     [['friends', 'grateful'], 'Luis sent a voice note just to say hello.'],
   ],
   5: [
-    [['friends', 'outdoors', 'happy'], 'Hiked up to the lake. Cold hands, hot coffee, nobody looked at a phone.'],
+    [
+      ['friends', 'outdoors', 'happy'],
+      'Hiked up to the lake. Cold hands, hot coffee, nobody looked at a phone.',
+    ],
     [['partner', 'grateful'], 'Danced in the kitchen while the rice burned.'],
     [['exercise', 'proud', 'friends'], 'Ran the whole five kilometres!'],
     [['family', 'happy'], 'Everyone at one table for once.'],
@@ -78,7 +81,9 @@ export const seedJournal: Seeder = async (_, { member }) => {
       const moment = new Date(`${localDate}T${time}`);
       if (moment > now) continue;
       const mood =
-        inTurn(WEEKS, Math.floor(day / 7)) + inTurn(WEEKDAYS, weekdayOf(localDate)) + inTurn(CHANCE, records.length);
+        inTurn(WEEKS, Math.floor(day / 7)) +
+        inTurn(WEEKDAYS, weekdayOf(localDate)) +
+        inTurn(CHANCE, records.length);
       const score = Math.min(5, Math.max(1, Math.round(mood))) as MoodScore;
       const [tags, note] = inTurn(MOMENTS[score], turns[score]++);
       const id = randomUUID();

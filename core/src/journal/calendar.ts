@@ -23,6 +23,9 @@ export interface DaySpan {
   last: string;
 }
 
-export const spanEnding = (last: string, days: number): DaySpan => ({ first: shiftDay(last, 1 - days), last });
+export const spanEnding = (last: string, days: number): DaySpan => ({
+  first: shiftDay(last, 1 - days),
+  last,
+});
 
 export const spanOfYear = (year: number): DaySpan => ({ first: `${year}-01-01`, last: `${year}-12-31` });

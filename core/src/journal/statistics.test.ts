@@ -42,5 +42,7 @@ test('patterns are ranked by share, not by count, and carry their count and mean
 test('the calendar knows leap days and the turn of the year', () => {
   expect(daysFrom('2024-02-28', 3)).toEqual(['2024-02-28', '2024-02-29', '2024-03-01']);
   expect(spanEnding('2026-01-03', 7).first).toBe('2025-12-28');
-  expect(['2024-02-29', '2026-02-29', '2026-13-01', '26-01-01'].filter(isCalendarDay)).toEqual(['2024-02-29']);
+  expect(['2024-02-29', '2026-02-29', '2026-13-01', '26-01-01'].filter(isCalendarDay)).toEqual([
+    '2024-02-29',
+  ]);
 });

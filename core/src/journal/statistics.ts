@@ -49,7 +49,9 @@ export const talliesByWeekday = (entries: Scored[]) =>
 
 /** The tags that go with low and with high days. A tag that comes with both is listed under both. */
 export function findPatterns(entries: Scored[]): Record<'low' | 'high', TagPattern[]> {
-  const frequent = groupsOf(entries, ({ tags }) => tags).filter(([, group]) => group.length >= PATTERN_ENTRIES);
+  const frequent = groupsOf(entries, ({ tags }) => tags).filter(
+    ([, group]) => group.length >= PATTERN_ENTRIES,
+  );
   const goingWith = (isOnSide: (score: number) => boolean) =>
     frequent
       .map(([tag, group]) => ({

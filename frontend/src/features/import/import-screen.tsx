@@ -22,7 +22,10 @@ export function ImportScreen() {
             <Notice
               tone="problem"
               icon="alert-circle-outline"
-              message={t(`journalImport.refused.${error.problem}`, { ...IMPORT_LIMITS, detail: error.detail })}
+              message={t(`journalImport.refused.${error.problem}`, {
+                ...IMPORT_LIMITS,
+                detail: error.detail,
+              })}
             />
           ) : (
             <FailureNotice error={error} />

@@ -60,14 +60,20 @@ export function ImportSteps({ reading, onChooseAnother }: { reading: Reading; on
       onBack={onChooseAnother}
       footer={
         <>
-          {error && <Notice tone="problem" icon="alert-circle-outline" message={t('journalImport.stopped')} />}
+          {error && (
+            <Notice tone="problem" icon="alert-circle-outline" message={t('journalImport.stopped')} />
+          )}
           {unplaced > 0 && (
             <Text variant="small" tone="soft" className="text-center">
               {t('journalImport.moods.left', { count: unplaced })}
             </Text>
           )}
           {count > 0 ? (
-            <Button label={t('journalImport.start', { count })} disabled={unplaced > 0} onPress={() => start(mapping)} />
+            <Button
+              label={t('journalImport.start', { count })}
+              disabled={unplaced > 0}
+              onPress={() => start(mapping)}
+            />
           ) : (
             <Button label={t('journalImport.chooseAnother')} onPress={onChooseAnother} />
           )}

@@ -29,7 +29,9 @@ function Summary({ reading: { app, entries } }: { reading: Reading }) {
       <Text role="heading" aria-level={2} variant="title">
         {t('journalImport.entries', { count: entries.length })}
       </Text>
-      {first ? <Text tone="soft">{first === last ? first : t('journalImport.range', { first, last })}</Text> : null}
+      {first ? (
+        <Text tone="soft">{first === last ? first : t('journalImport.range', { first, last })}</Text>
+      ) : null}
       {app !== 'remanso' && (
         <Text variant="small" tone="muted">
           {t('journalImport.activitiesKept')}
@@ -43,7 +45,9 @@ function LeftOutNotices({ columns = [], otherRecords = 0, lockedNotes = 0 }: Lef
   const { t } = useTranslation();
   return (
     <>
-      {columns.length > 0 && <Notice message={t('journalImport.leftOut.columns', { names: columns.join(' · ') })} />}
+      {columns.length > 0 && (
+        <Notice message={t('journalImport.leftOut.columns', { names: columns.join(' · ') })} />
+      )}
       {otherRecords > 0 && <Notice message={t('journalImport.leftOut.otherRecords')} />}
       {lockedNotes > 0 && <Notice message={t('journalImport.leftOut.lockedNotes', { count: lockedNotes })} />}
     </>
@@ -60,7 +64,10 @@ function MoodQuestions({ reading, mapping, onMap }: PreviewProps) {
             {name}
             <Text variant="small" tone="muted">{` · ${t('journalImport.entries', { count })}`}</Text>
           </Text>
-          <MoodPicker value={mapping.get(name) ?? null} onPick={(score) => onMap(new Map(mapping).set(name, score))} />
+          <MoodPicker
+            value={mapping.get(name) ?? null}
+            onPick={(score) => onMap(new Map(mapping).set(name, score))}
+          />
         </View>
       ))}
     </Section>

@@ -41,7 +41,13 @@ function toDraft(
   const { id, isTwin } = idOf(identity);
   // Other apps name no zone, so the device's stands in. It decides only the order, never the day.
   const at = new Date(Math.min(new Date(`${localDate}T${localTime}`).getTime(), Date.now())).toISOString();
-  return { id, at, ...(!isTwin && original), fields: { score, tags, localDate, localTime }, content: { note } };
+  return {
+    id,
+    at,
+    ...(!isTwin && original),
+    fields: { score, tags, localDate, localTime },
+    content: { note },
+  };
 }
 
 /** Adds the entries that the journal has never held, and resolves with their number. Safe to stop and repeat. */
@@ -52,7 +58,9 @@ export async function storeEntries(
   onProgress: (done: number) => void,
 ) {
   // Entries that are close in time share a page of the journal's list, so each batch rewrites few pages.
-  const newestFirst = [...entries].sort((a, b) => Number(a.localDate < b.localDate) - Number(a.localDate > b.localDate));
+  const newestFirst = [...entries].sort(
+    (a, b) => Number(a.localDate < b.localDate) - Number(a.localDate > b.localDate),
+  );
   const idOf = contentIds(records.vault);
   const pace = createPacer();
   let batch: RecordDraft<'entry'>[] = [];

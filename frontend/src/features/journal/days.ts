@@ -17,6 +17,9 @@ export async function headsIn(records: RecordStore, { first, last }: DaySpan) {
 export async function recentDays(records: RecordStore, today: string, count: number) {
   const tomorrow = shiftDay(today, 1);
   const near = (await headsIn(records, spanEnding(tomorrow, count + 1))).map((head) => head.fields);
-  const { first } = spanEnding(near.some(({ localDate }) => localDate === tomorrow) ? tomorrow : today, count);
+  const { first } = spanEnding(
+    near.some(({ localDate }) => localDate === tomorrow) ? tomorrow : today,
+    count,
+  );
   return { days: daysFrom(first, count), entries: near.filter(({ localDate }) => localDate >= first) };
 }

@@ -24,8 +24,10 @@ export const journalImport = {
     columns: 'These columns aren’t Daylio’s, and won’t be imported: {{names}}',
     otherRecords:
       'Only journal entries are imported. Conversations, the safety plan, exercises, meals and stories stay in the file.',
-    lockedNotes_one: '{{count, number}} entry comes without its note, which couldn’t be opened for the export.',
-    lockedNotes_other: '{{count, number}} entries come without their notes, which couldn’t be opened for the export.',
+    lockedNotes_one:
+      '{{count, number}} entry comes without its note, which couldn’t be opened for the export.',
+    lockedNotes_other:
+      '{{count, number}} entries come without their notes, which couldn’t be opened for the export.',
   },
   skipped: {
     title: 'Can’t be read',
@@ -54,13 +56,17 @@ export const journalImport = {
   refused: {
     tooLarge: 'This file is over {{megabytes}} MB. Export a shorter period at a time.',
     tooManyRows: 'This file has over {{rows, number}} rows. Export a shorter period at a time.',
-    tooManyMoods: 'This file has over {{moodNames}} different moods, so its columns may have shifted. Export it again.',
-    notText: 'This file isn’t UTF-8 text. Choose the original CSV or JSON export, or save your sheet as “CSV UTF-8”.',
+    tooManyMoods:
+      'This file has over {{moodNames}} different moods, so its columns may have shifted. Export it again.',
+    notText:
+      'This file isn’t UTF-8 text. Choose the original CSV or JSON export, or save your sheet as “CSV UTF-8”.',
     unknownFormat:
       'This isn’t an export from Daylio, Pixy or Remanso. A Daylio file needs the columns full_date, time and mood.',
     brokenJson: 'This file is damaged or incomplete. Export it again.',
-    brokenQuotes: 'Row {{detail}} has a quotation mark that doesn’t close. Mend it, or export the file again.',
-    oldDaylio: 'This file is in an old Daylio format, with no full_date column. Update Daylio and export again.',
+    brokenQuotes:
+      'Row {{detail}} has a quotation mark that doesn’t close. Mend it, or export the file again.',
+    oldDaylio:
+      'This file is in an old Daylio format, with no full_date column. Update Daylio and export again.',
     ambiguousDates:
       'In {{detail}}, the day could be first or the month. Choose the original export, or save the dates like 2026-04-02.',
     newerExport: 'This file comes from a newer Remanso. Update the app, then try again.',

@@ -16,7 +16,10 @@ export const journal = {
   entries: 'Entries',
   notSaved: 'Not saved yet. Something above needs a look.',
   longNote: 'This note is longer than usual. You can change it, as long as it doesn’t grow.',
-  moment: { inFuture: 'Choose a time that has already passed.', tooEarly: 'That is too long ago. Check the year.' },
+  moment: {
+    inFuture: 'Choose a time that has already passed.',
+    tooEarly: 'That is too long ago. Check the year.',
+  },
   draft: {
     waiting: 'You have an unsaved entry',
     carryOn: 'Carry on where you left off',
@@ -25,7 +28,8 @@ export const journal = {
   },
   help: {
     title: 'Saved',
-    afterSaving: 'That sounds like a lot to carry. If you’d like to talk to someone, you can do it from here.',
+    afterSaving:
+      'That sounds like a lot to carry. If you’d like to talk to someone, you can do it from here.',
     private: 'Your words were checked only on this device. Nothing was flagged, and nobody was told.',
   },
   delete: {

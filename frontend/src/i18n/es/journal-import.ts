@@ -6,7 +6,10 @@ export const journalImport: Catalogue['journalImport'] = {
   howItWorks:
     'Elige una exportación de hasta {{megabytes}} MB. Se lee en este dispositivo y verás qué contiene antes de agregar nada.',
   apps: {
-    daylio: { name: 'Daylio', how: 'Exporta tus entradas como CSV. No sirve una copia de seguridad ni un PDF.' },
+    daylio: {
+      name: 'Daylio',
+      how: 'Exporta tus entradas como CSV. No sirve una copia de seguridad ni un PDF.',
+    },
     pixy: { name: 'Pixy', how: 'Exporta tus datos desde sus ajustes, como archivo JSON.' },
     remanso: { name: 'Remanso', how: 'Usa el archivo JSON que exportaste desde Ajustes.' },
   },
@@ -27,7 +30,8 @@ export const journalImport: Catalogue['journalImport'] = {
     otherRecords:
       'Solo se importan los registros del diario. Las conversaciones, el plan de seguridad, los ejercicios, las comidas y las historias se quedan en el archivo.',
     lockedNotes_one: '{{count, number}} registro viene sin su nota, que no se pudo abrir al exportar.',
-    lockedNotes_other: '{{count, number}} registros vienen sin sus notas, que no se pudieron abrir al exportar.',
+    lockedNotes_other:
+      '{{count, number}} registros vienen sin sus notas, que no se pudieron abrir al exportar.',
   },
   skipped: {
     title: 'No se puede leer',
@@ -63,7 +67,8 @@ export const journalImport: Catalogue['journalImport'] = {
     unknownFormat:
       'Esto no es una exportación de Daylio, Pixy ni Remanso. Un archivo de Daylio necesita las columnas full_date, time y mood.',
     brokenJson: 'Este archivo está dañado o incompleto. Expórtalo de nuevo.',
-    brokenQuotes: 'La fila {{detail}} tiene unas comillas sin cerrar. Corrígela o exporta el archivo de nuevo.',
+    brokenQuotes:
+      'La fila {{detail}} tiene unas comillas sin cerrar. Corrígela o exporta el archivo de nuevo.',
     oldDaylio:
       'Este archivo tiene un formato antiguo de Daylio, sin la columna full_date. Actualiza Daylio y exporta de nuevo.',
     ambiguousDates:

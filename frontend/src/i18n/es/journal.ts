@@ -18,7 +18,10 @@ export const journal: Catalogue['journal'] = {
   entries: 'Registros',
   notSaved: 'Aún no se guardó. Hay algo que revisar arriba.',
   longNote: 'Esta nota es más larga de lo habitual. Puedes cambiarla, siempre que no crezca.',
-  moment: { inFuture: 'Elige un momento que ya haya pasado.', tooEarly: 'Eso fue hace demasiado. Revisa el año.' },
+  moment: {
+    inFuture: 'Elige un momento que ya haya pasado.',
+    tooEarly: 'Eso fue hace demasiado. Revisa el año.',
+  },
   draft: {
     waiting: 'Tienes un registro sin guardar',
     carryOn: 'Sigue donde te quedaste',
@@ -58,7 +61,12 @@ export const journal: Catalogue['journal'] = {
   },
   weekdays: { title: 'Media por día de la semana', none: '{{name}}: sin registros.' },
   year: { previous: 'Año anterior', next: 'Año siguiente' },
-  day: { title: 'Tu día', previous: 'Día anterior', next: 'Día siguiente', empty: 'No hay registros de este día' },
+  day: {
+    title: 'Tu día',
+    previous: 'Día anterior',
+    next: 'Día siguiente',
+    empty: 'No hay registros de este día',
+  },
   search: {
     title: 'Buscar',
     words: 'Busca en tu diario',

@@ -3,7 +3,8 @@ import type { Catalogue } from '../catalogue';
 export const journalImport: Catalogue['journalImport'] = {
   title: '导入',
   invitation: '把以前的记录带过来',
-  howItWorks: '选择一个不超过 {{megabytes}} MB 的导出文件。文件只在这台设备上读取，添加之前你可以先看看内容。',
+  howItWorks:
+    '选择一个不超过 {{megabytes}} MB 的导出文件。文件只在这台设备上读取，添加之前你可以先看看内容。',
   apps: {
     daylio: { name: 'Daylio', how: '请把记录导出为 CSV。备份文件和 PDF 无法导入。' },
     pixy: { name: 'Pixy', how: '请在它的设置里把数据导出为 JSON 文件。' },
@@ -52,7 +53,8 @@ export const journalImport: Catalogue['journalImport'] = {
     brokenJson: '这个文件已损坏或不完整，请重新导出。',
     brokenQuotes: '第 {{detail}} 行有一个没有配对的引号。请改正，或重新导出。',
     oldDaylio: '这是 Daylio 的旧格式，没有 full_date 这一列。请更新 Daylio 后重新导出。',
-    ambiguousDates: '无法判断 {{detail}} 是日在前还是月在前。请选择原始文件，或把日期存成 2026-04-02 这样的写法。',
+    ambiguousDates:
+      '无法判断 {{detail}} 是日在前还是月在前。请选择原始文件，或把日期存成 2026-04-02 这样的写法。',
     newerExport: '这个文件来自更新版本的静湾，请先更新应用再试。',
     noEntries: '这个文件里没有日记记录。',
   },

@@ -6,7 +6,17 @@ import { FileRefusal, type ImportedEntry, type RowProblem, type Source } from '.
 import { tagsAndNote } from './tag-names';
 import { findDateOrder, readDate, readTime, type DateOrder } from './written-dates';
 
-const COLUMNS = ['fulldate', 'date', 'weekday', 'time', 'mood', 'activities', 'scales', 'notetitle', 'note'] as const;
+const COLUMNS = [
+  'fulldate',
+  'date',
+  'weekday',
+  'time',
+  'mood',
+  'activities',
+  'scales',
+  'notetitle',
+  'note',
+] as const;
 type Column = (typeof COLUMNS)[number];
 
 const DEFAULT_MOODS = new Map(Object.entries<MoodScore>({ rad: 5, good: 4, meh: 3, bad: 2, awful: 1 }));
@@ -18,7 +28,10 @@ const columnOf = (heading: string) => heading.toLowerCase().replace(/[\s_"-]/g, 
 
 function findHeader(text: string) {
   let offset = 0;
-  for (const [index, line] of text.slice(0, HEADER_WITHIN.characters).split('\n', HEADER_WITHIN.lines).entries()) {
+  for (const [index, line] of text
+    .slice(0, HEADER_WITHIN.characters)
+    .split('\n', HEADER_WITHIN.lines)
+    .entries()) {
     const { data, meta } = Papa.parse<string[]>(line);
     const columns = (data[0] ?? []).map(columnOf);
     const has = (...wanted: string[]) => wanted.every((column) => columns.includes(column));
@@ -37,7 +50,9 @@ function readRow(cell: (column: Column) => string, order: DateOrder): ImportedEn
   const moodName = cell('mood').normalize('NFC').toLowerCase();
   if (!moodName) return 'mood';
 
-  const activities = cell('activities').split('|').map((activity) => activity.trim());
+  const activities = cell('activities')
+    .split('|')
+    .map((activity) => activity.trim());
   const paragraphs = [plainText(cell('notetitle')), plainText(cell('note')), cell('scales')];
   return {
     identity: JSON.stringify(['daylio', localDate, localTime, moodName, [...activities].sort(), paragraphs]),
@@ -52,7 +67,11 @@ function readRow(cell: (column: Column) => string, order: DateOrder): ImportedEn
 export async function daylioSource(file: string): Promise<Source> {
   const text = file.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
-  const [headings = [], ...table] = await parseRows(text.slice(header.offset), header.delimiter, header.number);
+  const [headings = [], ...table] = await parseRows(
+    text.slice(header.offset),
+    header.delimiter,
+    header.number,
+  );
   const columns = headings.map(columnOf);
 
   const rows = table
@@ -62,7 +81,9 @@ export async function daylioSource(file: string): Promise<Source> {
       cell: (column: Column) => cells[columns.indexOf(column)]?.trim() ?? '',
     }))
     // Two exports pasted into one sheet repeat the header.
-    .filter(({ cells, cell }) => cells.some((value) => value.trim()) && columnOf(cell('fulldate')) !== 'fulldate');
+    .filter(
+      ({ cells, cell }) => cells.some((value) => value.trim()) && columnOf(cell('fulldate')) !== 'fulldate',
+    );
   const order = findDateOrder(rows.map(({ cell }) => ({ written: cell('fulldate'), worded: cell('date') })));
   const isRead = (index: number) => COLUMNS.some((column) => columns.indexOf(column) === index);
 
@@ -72,7 +93,8 @@ export async function daylioSource(file: string): Promise<Source> {
     rows: rows.map(({ cells, number, cell }) => ({
       number,
       raw: cells,
-      read: () => (cells.slice(columns.length).some((extra) => extra.trim()) ? 'shape' : readRow(cell, order)),
+      read: () =>
+        cells.slice(columns.length).some((extra) => extra.trim()) ? 'shape' : readRow(cell, order),
     })),
   };
 }

@@ -1,6 +1,14 @@
 import type { MoodScore } from '@remanso/core/journal';
 import { localTimeOf } from '../../../lib/dates';
-import { FileRefusal, isObject, listOf, textOf, type ImportedEntry, type RowProblem, type Source } from './reading';
+import {
+  FileRefusal,
+  isObject,
+  listOf,
+  textOf,
+  type ImportedEntry,
+  type RowProblem,
+  type Source,
+} from './reading';
 import { tagsAndNote } from './tag-names';
 
 const RATINGS = new Map(
@@ -27,7 +35,9 @@ function readItem(item: unknown, tagTitles: Map<unknown, unknown>): ImportedEntr
   const rating = textOf(item.rating);
   if (!rating) return 'mood';
 
-  const titles = listOf(item.tags).filter(isObject).map((tag) => textOf(tagTitles.get(tag.id) ?? tag.title));
+  const titles = listOf(item.tags)
+    .filter(isObject)
+    .map((tag) => textOf(tagTitles.get(tag.id) ?? tag.title));
   const labels = [...titles, ...listOf(item.emotions).map(asWords)];
   const sleep = isObject(item.sleep) ? asWords(item.sleep.quality) : '';
   const paragraphs = [textOf(item.message), sleep && `sleep: ${sleep}`];
@@ -45,7 +55,10 @@ function readItem(item: unknown, tagTitles: Map<unknown, unknown>): ImportedEntr
 export function pixySource({ items, tags, settings }: Record<string, unknown>): Source {
   // A list in newer files, and an object keyed by date in older ones.
   const list = isObject(items) ? Object.values(items) : undefined;
-  if (!list || (list.length > 0 && !list.some((item) => isObject(item) && 'rating' in item && 'date' in item)))
+  if (
+    !list ||
+    (list.length > 0 && !list.some((item) => isObject(item) && 'rating' in item && 'date' in item))
+  )
     throw new FileRefusal('unknownFormat');
 
   const known = [...listOf(isObject(settings) && settings.tags), ...listOf(tags)].filter(isObject);

@@ -15,7 +15,9 @@ export const plainText = (note: string) =>
   decodeHTMLStrict(
     note
       .replace(STYLE, '')
-      .replace(LINK, (_, address: string, words: string) => (words === address ? words : `${words} (${address})`))
+      .replace(LINK, (_, address: string, words: string) =>
+        words === address ? words : `${words} (${address})`,
+      )
       .replace(LIST_ITEM, '<li>• ')
       .replace(BLOCK_EDGES, '\n')
       .replace(LINE_BREAK, '\n'),

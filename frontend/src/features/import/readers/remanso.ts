@@ -1,7 +1,15 @@
 import { EXPORT_FORMAT } from '@remanso/core/export-format';
 import { MOOD_SCORES } from '@remanso/core/journal';
 import { validate as isUuid } from 'uuid';
-import { FileRefusal, isObject, listOf, textOf, type ImportedEntry, type RowProblem, type Source } from './reading';
+import {
+  FileRefusal,
+  isObject,
+  listOf,
+  textOf,
+  type ImportedEntry,
+  type RowProblem,
+  type Source,
+} from './reading';
 import { tagsAndNote } from './tag-names';
 import { readTime } from './written-dates';
 
@@ -33,7 +41,10 @@ function readRecord(record: Record<string, unknown>): ImportedEntry | RowProblem
 /** The journal entries in Remanso's own export. */
 export function remansoSource({ version, records }: Record<string, unknown>): Source {
   if (Number(version) > EXPORT_FORMAT.version) throw new FileRefusal('newerExport');
-  const all = listOf(records).map((record, index) => ({ number: index + 1, record: isObject(record) ? record : {} }));
+  const all = listOf(records).map((record, index) => ({
+    number: index + 1,
+    record: isObject(record) ? record : {},
+  }));
   // A record that names no kind is damaged, and is listed as such.
   const entries = all.filter(({ record }) => (record.kind ?? 'entry') === 'entry');
   return {

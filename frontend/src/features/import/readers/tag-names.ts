@@ -30,7 +30,9 @@ const OTHER_NAMES: Record<Tag, string> = {
 };
 
 const TAG_BY_NAME = new Map(
-  TAGS.flatMap((tag) => [tag, ...OTHER_NAMES[tag].split('|')].map((name) => [foldForSearch(name), tag] as const)),
+  TAGS.flatMap((tag) =>
+    [tag, ...OTHER_NAMES[tag].split('|')].map((name) => [foldForSearch(name), tag] as const),
+  ),
 );
 
 /** Turns another app's labels into tags. Those with no tag, or past the limit, become the note's last paragraph. */

@@ -23,7 +23,10 @@ export function EntryForm({ entry, storedDraft, firstScore }: EntryFormProps) {
   const { t } = useTranslation();
   const blank: Draft = firstScore ? { score: firstScore } : {};
   const { draft, isUnkept, change, startOver, forget } = useDraft(entry, { ...storedDraft, ...blank });
-  const { save, remove } = useEntryActions(entry && { ...entry, version: draft.basedOn ?? entry.version }, forget);
+  const { save, remove } = useEntryActions(
+    entry && { ...entry, version: draft.basedOn ?? entry.version },
+    forget,
+  );
   const [isResumed, setIsResumed] = useState(storedDraft !== null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
@@ -68,7 +71,12 @@ export function EntryForm({ entry, storedDraft, firstScore }: EntryFormProps) {
           <Button look="quiet" label={t('journal.draft.discard')} onPress={discardDraft} />
         </Notice>
       )}
-      <EntryFields entry={entry} values={values} problems={wasSubmitted ? problems : undefined} onChange={change} />
+      <EntryFields
+        entry={entry}
+        values={values}
+        problems={wasSubmitted ? problems : undefined}
+        onChange={change}
+      />
       {entry && (
         <Button
           look="quiet"

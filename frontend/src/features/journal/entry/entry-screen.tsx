@@ -28,7 +28,9 @@ export function EntryScreen() {
   const start = useStartingPoint(id);
   if (start.data && start.data.entry !== null) {
     const firstScore = MOOD_SCORES.find((known) => String(known) === score);
-    return <EntryForm key={id} entry={start.data.entry} storedDraft={start.data.draft} firstScore={firstScore} />;
+    return (
+      <EntryForm key={id} entry={start.data.entry} storedDraft={start.data.draft} firstScore={firstScore} />
+    );
   }
   return (
     <Screen title={t(id ? 'journal.editEntry' : 'journal.newEntry')}>

@@ -17,7 +17,9 @@ export type Period = (typeof PERIODS)[number];
 
 function RecentDays({ count }: { count: number }) {
   const today = useToday();
-  const recent = useRecordQuery('entry', ['recent', today, count], (records) => recentDays(records, today, count));
+  const recent = useRecordQuery('entry', ['recent', today, count], (records) =>
+    recentDays(records, today, count),
+  );
   return (
     <Loaded query={recent}>
       {({ days, entries }) => (
@@ -40,7 +42,12 @@ function WholeYear() {
   return (
     <>
       <Card className="gap-3">
-        <Stepper unit="year" shown={String(year)} isLast={year >= thisYear} onStep={(step) => setYear(year + step)} />
+        <Stepper
+          unit="year"
+          shown={String(year)}
+          isLast={year >= thisYear}
+          onStep={(step) => setYear(year + step)}
+        />
         <Loaded query={entries}>{(found) => <YearOfDays year={year} tallies={talliesByDay(found)} />}</Loaded>
       </Card>
       {entries.data && <PatternsCard entries={entries.data} />}

@@ -1,4 +1,9 @@
-import { findPatterns, PATTERN_ENTRIES, type Scored, type TagPattern } from '@remanso/core/journal/statistics';
+import {
+  findPatterns,
+  PATTERN_ENTRIES,
+  type Scored,
+  type TagPattern,
+} from '@remanso/core/journal/statistics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -14,7 +14,12 @@ export function Stepper({ unit, shown, isLast, onStep }: StepperProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2 pb-1">
-      <IconButton look="quiet" icon="chevron-back" label={t(`journal.${unit}.previous`)} onPress={() => onStep(-1)} />
+      <IconButton
+        look="quiet"
+        icon="chevron-back"
+        label={t(`journal.${unit}.previous`)}
+        onPress={() => onStep(-1)}
+      />
       <Text role="heading" aria-level={2} aria-live="polite" variant="heading" className="flex-1 text-center">
         {shown}
       </Text>

@@ -21,7 +21,12 @@ function Month({ month, tallies }: { month: string; tallies: Map<string, Tally> 
     .filter((day) => day.startsWith(month))
     .map((day, index) => {
       const place = weekdayOf(first) + index;
-      return { day, tally: tallies.get(day), x: ((place % 7) + 0.5) * CELL, y: (Math.floor(place / 7) + 0.5) * CELL };
+      return {
+        day,
+        tally: tallies.get(day),
+        x: ((place % 7) + 0.5) * CELL,
+        y: (Math.floor(place / 7) + 0.5) * CELL,
+      };
     });
   return (
     <View className="w-1/3 items-center gap-1 sm:w-1/6">
@@ -40,7 +45,10 @@ function Month({ month, tallies }: { month: string; tallies: Map<string, Tally> 
             />
           ))}
         </Svg>
-        <DayTarget title={name} days={cells.flatMap(({ tally, ...cell }) => (tally ? { ...cell, tally } : []))} />
+        <DayTarget
+          title={name}
+          days={cells.flatMap(({ tally, ...cell }) => (tally ? { ...cell, tally } : []))}
+        />
       </View>
     </View>
   );

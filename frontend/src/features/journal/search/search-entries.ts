@@ -31,7 +31,8 @@ export async function searchStep(
   const pace = createPacer();
   const heads = await records.heads('entry', { before, limit: SCANNED_PER_STEP });
   const candidates = heads.filter(
-    ({ fields }) => (!tag || fields.tags.includes(tag)) && (scores.length === 0 || scores.includes(fields.score)),
+    ({ fields }) =>
+      (!tag || fields.tags.includes(tag)) && (scores.length === 0 || scores.includes(fields.score)),
   );
   const found: Entry[] = [];
   for (let start = 0; start < candidates.length; start += OPENED_AT_ONCE) {

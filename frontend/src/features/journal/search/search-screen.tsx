@@ -18,7 +18,9 @@ function EndOfResults({ results }: { results: ReturnType<typeof useSearch> }) {
   if (results.isSearching) return <Loading />;
   if (results.error) return <FailureState error={results.error} onRetry={results.retry} />;
   if (results.found.length > 0) return null;
-  return <EmptyState icon="search" title={t('journal.search.nothing')} detail={t('journal.search.tryFewer')} />;
+  return (
+    <EmptyState icon="search" title={t('journal.search.nothing')} detail={t('journal.search.tryFewer')} />
+  );
 }
 
 export function SearchScreen() {
@@ -44,7 +46,8 @@ export function SearchScreen() {
           <View className="gap-2">
             <SearchFilters search={search} onChange={setSearch} />
             <Text role="status" aria-live="polite" variant="eyebrow" className="pt-2">
-              {count > 0 && (results.isComplete ? t('journal.search.found', { count }) : t('journal.search.newest'))}
+              {count > 0 &&
+                (results.isComplete ? t('journal.search.found', { count }) : t('journal.search.newest'))}
             </Text>
           </View>
         }
