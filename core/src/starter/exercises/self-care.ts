@@ -1,0 +1,287 @@
+import type { Exercise } from '../../contracts/content';
+import { step } from './step';
+
+export const SELF_CARE: Exercise[] = [
+  {
+    id: 'wind-down',
+    category: 'selfcare',
+    title: { en: 'Wind down', es: 'Cerrar el día', zh: '睡前慢下来' },
+    summary: {
+      en: 'Put the day away piece by piece, so that you reach your bed a little lighter.',
+      es: 'Guarda el día poco a poco, para llegar a la cama con menos peso.',
+      zh: '把这一天一点点收好，轻一些地躺到床上。',
+    },
+    minutes: 10,
+    pattern: null,
+    steps: [
+      step(
+        45,
+        'Dim the lights and this screen. Silence whatever can wait until morning.',
+        'Baja las luces y el brillo de la pantalla. Silencia lo que pueda esperar a mañana.',
+        '调暗灯光和屏幕。能等到明早的消息，先设成静音。',
+      ),
+      step(
+        120,
+        'On paper, note what is still on your mind. Beside each thing, write when you will look at it.',
+        'Anota en un papel lo que sigue en tu cabeza. Junto a cada cosa, escribe cuándo la vas a atender.',
+        '把还惦记的事写在纸上，再在旁边写下打算什么时候处理。',
+      ),
+      step(
+        150,
+        'Brush your teeth and wash your face, more slowly than usual.',
+        'Lávate los dientes y la cara, más despacio que de costumbre.',
+        '去刷牙、洗脸，比平时慢一点。',
+      ),
+      step(
+        60,
+        'Set out one thing that will make the morning easier.',
+        'Deja lista una cosa que te facilite la mañana.',
+        '准备好一样东西，让明早轻松一些。',
+      ),
+      step(
+        60,
+        'Get into bed. Lift your shoulders toward your ears, then let them drop. Do it three times.',
+        'Métete en la cama. Sube los hombros hacia las orejas y déjalos caer. Hazlo tres veces.',
+        '躺到床上。把肩膀耸向耳朵，再松开落下，做三次。',
+      ),
+      step(
+        135,
+        'With each breath out, let one part of you grow heavy: feet, legs, back, arms, face.',
+        'Con cada exhalación, deja que una parte pese más: pies, piernas, espalda, brazos, cara.',
+        '每呼一口气，就让一个部位沉下去：脚、腿、背、手臂、脸。',
+      ),
+      step(
+        30,
+        'Today is finished, as it is. Put the phone down. Resting counts, even before sleep comes.',
+        'El día terminó, tal como fue. Deja el teléfono. Descansar cuenta, aunque el sueño tarde.',
+        '今天就到这里了。放下手机吧。就算还没睡着，躺着也是休息。',
+      ),
+    ],
+  },
+  {
+    id: 'basic-needs',
+    category: 'selfcare',
+    title: { en: 'Start with the basics', es: 'Primero lo básico', zh: '先照顾基本需要' },
+    summary: {
+      en: 'When everything feels wrong, check the simple things first. One of them may be easy to change.',
+      es: 'Cuando todo se siente mal, revisa primero lo sencillo. Quizá haya algo fácil de cambiar.',
+      zh: '觉得哪儿都不对的时候，先看看最简单的几件事。也许有一件很容易改变。',
+    },
+    minutes: 2,
+    pattern: null,
+    steps: [
+      step(
+        25,
+        'When did you last drink something? Have some water if it is near.',
+        '¿Cuándo tomaste agua por última vez? Bebe un poco si tienes cerca.',
+        '上一次喝水是什么时候？手边有水就喝几口。',
+      ),
+      step(
+        25,
+        'Have you eaten in the last few hours? Think of something easy you could have.',
+        '¿Comiste en las últimas horas? Piensa en algo fácil que podrías comer.',
+        '这几个小时吃过东西吗？想一样方便吃到的。',
+      ),
+      step(
+        25,
+        'Are you too hot, too cold or cramped? Change one thing.',
+        '¿Tienes calor, frío o una mala postura? Cambia una sola cosa.',
+        '是不是太热、太冷，或者姿势不舒服？调整一样就好。',
+      ),
+      step(
+        25,
+        'Do you need sleep, fresh air or another person’s voice?',
+        '¿Te hace falta dormir, tomar aire u oír la voz de alguien?',
+        '你是需要睡一觉、透透气，还是想听听别人的声音？',
+      ),
+      step(
+        20,
+        'Pick the need that spoke loudest. Let it be the next thing you do.',
+        'Elige la necesidad que sonó más fuerte. Que sea lo próximo que atiendas.',
+        '选出最强烈的那个需要，接下来就先照顾它。',
+      ),
+    ],
+  },
+  {
+    id: 'unclench',
+    category: 'selfcare',
+    title: { en: 'Unclench', es: 'Soltar la tensión', zh: '松开紧绷' },
+    summary: {
+      en: 'Tighten a few muscles on purpose, then feel them let go. It works in a chair. Leave out anything that is sore or injured.',
+      es: 'Tensa algunos músculos a propósito y siente cómo se sueltan. Puedes hacerlo en una silla. Omite las zonas con dolor o lesión.',
+      zh: '有意收紧几处肌肉，再体会它们松开。坐着就能做。疼痛或受伤的部位请跳过。',
+    },
+    minutes: 5,
+    pattern: null,
+    steps: [
+      step(
+        25,
+        'Sit back. Use only half your strength, and keep breathing throughout.',
+        'Apoya la espalda. Usa solo la mitad de tu fuerza y no dejes de respirar.',
+        '靠着坐好。只用一半的力气，全程保持呼吸。',
+      ),
+      step(
+        50,
+        'Make fists for a count of five, then open your hands. Feel the difference, and do it again.',
+        'Cierra los puños, cuenta hasta cinco y abre las manos. Siente la diferencia y repite.',
+        '握拳，数到五，再张开。体会其中的不同，然后再做一次。',
+      ),
+      step(
+        50,
+        'Raise your shoulders for a count of five, then let them fall. Rest, and repeat.',
+        'Sube los hombros, cuenta hasta cinco y déjalos caer. Descansa y repite.',
+        '耸起肩膀，数到五，再让它们落下。歇一歇，再来一次。',
+      ),
+      step(
+        50,
+        'Scrunch up your face, then let it go smooth. Leave a small gap between your teeth.',
+        'Arruga toda la cara y luego suéltala. Deja un pequeño espacio entre los dientes.',
+        '把脸皱成一团，再舒展开。让上下牙齿微微分开。',
+      ),
+      step(
+        50,
+        'Tighten your legs for a count of five, then let them go loose. Once more.',
+        'Tensa las piernas, cuenta hasta cinco y aflójalas. Una vez más.',
+        '绷紧双腿，数到五，再放松。再做一次。',
+      ),
+      step(
+        45,
+        'Look for any place still holding on. Move it in whatever way feels good.',
+        'Busca alguna zona que siga apretada. Muévela como te resulte agradable.',
+        '找找还有哪里紧着，怎么舒服就怎么动一动。',
+      ),
+      step(
+        30,
+        'Be still, and notice what it is like to use no effort.',
+        'Quédate en quietud y nota cómo es no hacer esfuerzo.',
+        '静静待着，体会不用力的感觉。',
+      ),
+    ],
+  },
+  {
+    id: 'like-a-friend',
+    category: 'selfcare',
+    title: { en: 'Talk to yourself like a friend', es: 'Háblate con cariño', zh: '像朋友一样对自己说话' },
+    summary: {
+      en: 'For when the voice in your head is harsh. Borrow the tone you would use with someone you love.',
+      es: 'Para cuando tu voz interior es dura. Toma prestado el tono que usarías con alguien que quieres.',
+      zh: '适合心里那个声音太苛刻的时候。借用一下你对在乎的人说话的语气。',
+    },
+    minutes: 4,
+    pattern: null,
+    steps: [
+      step(
+        40,
+        'What have you been telling yourself? Notice the words and their tone.',
+        '¿Qué te has estado diciendo? Fíjate en las palabras y en el tono.',
+        '你最近一直在对自己说什么？留意那些用词和语气。',
+      ),
+      step(
+        40,
+        'Name the feeling underneath, plainly: “This is shame,” or “This is fear.”',
+        'Nombra con sencillez lo que hay debajo: “Esto es vergüenza” o “Esto es miedo”.',
+        '直接说出藏在下面的感受：“这是羞愧”，或者“这是害怕”。',
+      ),
+      step(
+        60,
+        'Imagine a dear friend in exactly your situation. What would you say to them?',
+        'Imagina a alguien muy querido en tu misma situación. ¿Qué le dirías?',
+        '想象一位好朋友正处在和你一样的境地。你会对朋友说什么？',
+      ),
+      step(
+        60,
+        'Say those same words to yourself. Put a hand on your chest or arm if that helps.',
+        'Dite esas mismas palabras. Pon una mano en el pecho o en el brazo si te ayuda.',
+        '把同样的话说给自己听。愿意的话，把手放在胸口或手臂上。',
+      ),
+      step(
+        40,
+        'It may feel awkward at first. Keep one sentence for the next time the harsh voice starts.',
+        'Al principio puede sentirse raro. Guarda una frase para cuando vuelva la voz dura.',
+        '一开始可能有点别扭。记住其中一句，下次那个声音响起时再用。',
+      ),
+    ],
+  },
+  {
+    id: 'gentle-start',
+    category: 'selfcare',
+    title: { en: 'A gentle start', es: 'Empezar con suavidad', zh: '慢慢开始这一天' },
+    summary: {
+      en: 'For mornings when getting up feels like too much. You can begin under the covers.',
+      es: 'Para las mañanas en que levantarse cuesta demasiado. Puedes empezar sin salir de la cama.',
+      zh: '适合连起床都很吃力的早晨。在被窝里就可以开始。',
+    },
+    minutes: 3,
+    pattern: null,
+    steps: [
+      step(
+        30,
+        'Stay where you are. Wiggle your fingers and toes.',
+        'Quédate donde estás. Mueve los dedos de las manos y de los pies.',
+        '先不用起来。动一动手指和脚趾。',
+      ),
+      step(
+        35,
+        'Stretch in any direction. Yawn if one comes.',
+        'Estírate hacia donde quieras. Bosteza si te dan ganas.',
+        '随意伸个懒腰。想打哈欠就打。',
+      ),
+      step(
+        35,
+        'Sit up when you can, and stay for three breaths.',
+        'Siéntate cuando puedas y quédate ahí tres respiraciones.',
+        '可以的时候慢慢坐起来，停留三次呼吸。',
+      ),
+      step(
+        45,
+        'Let in some light: a curtain, a door or a lamp. Have a sip of water.',
+        'Deja entrar algo de luz: una cortina, una puerta o una lámpara. Toma un sorbo de agua.',
+        '让光进来：拉开窗帘，或者开一盏灯。喝一口水。',
+      ),
+      step(
+        35,
+        'Choose only the next small thing. The rest of the day can wait its turn.',
+        'Elige solo la siguiente cosa pequeña. El resto del día puede esperar su turno.',
+        '只选好接下来的一件小事。其余的，到时候再说。',
+      ),
+    ],
+  },
+  {
+    id: 'reach-out',
+    category: 'selfcare',
+    title: { en: 'Reach out a little', es: 'Acércate a alguien', zh: '轻轻联系一个人' },
+    summary: {
+      en: 'Low moods tell us to keep to ourselves. Get one small message ready, with no need to explain anything.',
+      es: 'El desánimo nos pide aislarnos. Prepara un mensaje corto, sin tener que explicar nada.',
+      zh: '情绪低落时，人容易躲起来。准备一条短短的消息，什么都不用解释。',
+    },
+    minutes: 3,
+    pattern: null,
+    steps: [
+      step(
+        45,
+        'Think of someone you usually feel a bit better after talking to.',
+        'Piensa en alguien con quien sueles sentirte un poco mejor después de hablar.',
+        '想一个聊完以后，通常会让你好受一点的人。',
+      ),
+      step(
+        40,
+        'If “I’d be bothering them” comes up, ask how you would feel if they wrote to you.',
+        'Si aparece el “voy a molestar”, pregúntate qué sentirías si esa persona te escribiera.',
+        '如果冒出“会不会打扰人家”的念头，就想想：对方来找你，你会是什么感觉？',
+      ),
+      step(
+        60,
+        'Find one easy line. “I thought of you today. How are you?” is enough. So is a photo.',
+        'Busca una frase fácil. Basta con “Hoy me acordé de ti, ¿cómo estás?”. Una foto también sirve.',
+        '想一句简单的话。“今天想起你了，最近好吗？”就够了，发张照片也行。',
+      ),
+      step(
+        35,
+        'Send it when this ends, if you want to. A slow reply usually just means a busy day.',
+        'Envíala al terminar, si quieres. Una respuesta lenta suele ser solo un día ocupado.',
+        '愿意的话，练习结束后就发出去。回复慢，多半只是对方在忙。',
+      ),
+    ],
+  },
+];
