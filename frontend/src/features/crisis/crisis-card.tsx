@@ -1,49 +1,47 @@
-import { firstLinesFor } from '@remanso/core/hotlines';
-import { inLanguage } from '@remanso/core/languages';
-import { STARTER_HOTLINES } from '@remanso/core/starter/hotlines';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/button';
+import { AccessibilityInfo, View } from 'react-native';
+import { Chip } from '@/components/chip';
 import { openCrisis } from '@/components/help-now';
 import { Text } from '@/components/text';
-import { useSettings } from '@/store/settings';
-import { dial } from './dial';
+import { useIsSignedIn } from '@/store/session';
+import { FirstLines } from './first-lines';
+
+interface CrisisCardProps {
+  /** A gentler offer, for words that were meant for nobody else, such as a journal note. */
+  quiet?: boolean;
+}
 
 /** Offered inline wherever a member's words show risk. It never blocks or covers them. */
-export function CrisisCard({ quiet }: { quiet?: boolean }) {
+export function CrisisCard({ quiet }: CrisisCardProps) {
   const { t } = useTranslation();
-  const { country, language } = useSettings();
-  const { hotline, emergency } = firstLinesFor(STARTER_HOTLINES, country, language);
-  const about = [hotline?.name, hotline?.hours].flatMap((part) =>
-    part ? inLanguage(part, language).text : [],
-  );
+  const isSignedIn = useIsSignedIn();
+  const title = t(quiet ? 'crisis.card.quietTitle' : 'crisis.card.title');
+
+  // A browser reads out the alert role by itself. Phones have to be told.
+  const announcement = t('crisis.card.announcement', { title });
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
   return (
     <View
       role="alert"
-      className={`gap-2 rounded-card border bg-card p-4 ${quiet ? 'border-line-input' : 'border-help-soft'}`}
+      className={`gap-1 rounded-card border bg-card p-3 ${quiet ? 'border-line-input' : 'border-help-soft'}`}
     >
-      <Text variant="strong">{t('crisis.card.title')}</Text>
-      {hotline && (
-        <Text variant="small" tone="muted">
-          {about.join(' · ')}
-        </Text>
-      )}
-      {hotline && (
-        <Button
-          look="red"
-          icon="call"
-          label={t('crisis.call', { phone: hotline.phone })}
-          onPress={() => dial(hotline)}
-        />
-      )}
-      {emergency && (
-        <Button
-          look="quiet"
-          label={t('crisis.card.emergency', { phone: emergency.phone })}
-          onPress={() => dial(emergency)}
-        />
-      )}
-      <Button look="quiet" label={t('crisis.card.more')} onPress={openCrisis} />
+      <Text variant="strong">{title}</Text>
+      <FirstLines look={quiet ? 'action' : 'red'} />
+      <View className="flex-row flex-wrap gap-2">
+        {isSignedIn && (
+          <Chip
+            label={t('safetyPlan.title')}
+            onPress={() => router.navigate('/safety-plan')}
+            className="grow"
+          />
+        )}
+        <Chip label={t('crisis.card.more')} onPress={openCrisis} className="grow" />
+      </View>
     </View>
   );
 }

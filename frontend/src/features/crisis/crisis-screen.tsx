@@ -1,50 +1,48 @@
-import { linesFor } from '@remanso/core/hotlines';
-import { STARTER_HOTLINES } from '@remanso/core/starter/hotlines';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '@/components/chip';
-import { CountrySheet } from '@/components/country-picker';
-import { Notice } from '@/components/notice';
-import { goBack, Screen } from '@/components/screen';
-import { Text } from '@/components/text';
-import { useCountryNames } from '@/i18n/countries';
-import { useSettings } from '@/store/settings';
-import { HotlineCard } from './hotline-card';
+import { View } from 'react-native';
+import { Row } from '@/components/row';
+import { goBack } from '@/components/screen';
+import { useIsSignedIn } from '@/store/session';
+import { CalmingPlayer, type Calming } from './calming-player';
+import { HelpList } from './help-list';
 
-/** The hotlines with no need for navigation, an account or any provider: for the error screen and the lock gate. */
-export function StandaloneCrisis({ onClose }: { onClose(): void }) {
+export function CrisisScreen() {
   const { t } = useTranslation();
-  const names = useCountryNames();
-  const [country, setCountry] = useState(useSettings().country);
-  const [isChoosing, setIsChoosing] = useState(false);
-  const lines = linesFor(STARTER_HOTLINES, country);
+  const isSignedIn = useIsSignedIn();
   return (
-    <Screen
-      title={t('common.helpNow')}
-      onBack={onClose}
-      help={
-        <Chip
-          icon="globe-outline"
-          label={names[country ?? ''] ?? t('common.country.choose')}
-          onPress={() => setIsChoosing(true)}
-        />
-      }
-    >
-      <Text tone="soft">{t('crisis.notAlone')}</Text>
-      {lines.map((line) => (
-        <HotlineCard key={line.id} line={line} />
-      ))}
-      {lines.length === 0 && <Notice message={t('crisis.noLines')} />}
-      {isChoosing && (
-        <CountrySheet
-          offersHelp={false}
-          value={country}
-          onChange={setCountry}
-          onClose={() => setIsChoosing(false)}
+    <HelpList onClose={goBack} onCalm={(calming) => router.navigate(`/${calming}`)}>
+      {isSignedIn && (
+        <Row
+          icon="shield-checkmark-outline"
+          title={t('safetyPlan.title')}
+          detail={t('safetyPlan.detail')}
+          onPress={() => router.navigate('/safety-plan')}
         />
       )}
-    </Screen>
+    </HelpList>
   );
 }
 
-export const CrisisScreen = () => <StandaloneCrisis onClose={goBack} />;
+const backToHelp = () => router.dismissTo('/crisis');
+
+export const BreatheScreen = () => <CalmingPlayer calming="breathe" onClose={backToHelp} />;
+export const GroundingScreen = () => <CalmingPlayer calming="grounding" onClose={backToHelp} />;
+
+/**
+ * Help with no need for navigation, an account or any provider: for the error screen and the lock gate.
+ * Whoever holds the phone can see it, so it never leads to the safety plan.
+ */
+export function StandaloneCrisis({ onClose }: { onClose(): void }) {
+  const [calming, setCalming] = useState<Calming>();
+  return (
+    <>
+      {/* Hidden rather than removed, so that a chosen country is still there afterwards. */}
+      <View className="flex-1" style={{ display: calming ? 'none' : 'flex' }}>
+        <HelpList onClose={onClose} onCalm={setCalming} />
+      </View>
+      {calming && <CalmingPlayer calming={calming} onClose={() => setCalming(undefined)} />}
+    </>
+  );
+}

@@ -1,12 +1,71 @@
 export const crisis = {
   notAlone: 'You don’t have to get through this alone.',
-  noLines:
-    'We have no numbers for this country. If you are in danger, call your local emergency number or go to the nearest hospital, and ask someone to stay with you.',
+  whereAreYou: 'Choose your country to see who you can call',
+  noLines: 'We have no numbers for this country',
+  generalAdvice:
+    'If you are in danger, call your local emergency number or go to the nearest hospital. Ask someone to stay with you, and move away from anything you could hurt yourself with.',
+  mayChange:
+    'These numbers come from public sources and can change. Hours are in local time. If nobody answers, try another line or the emergency number.',
+  changeCountry: '{{country}}: change country',
   call: 'Call {{phone}}',
-  dialByHand: 'Dial {{phone}} on any phone',
+  sms: 'Text {{phone}}',
+  smsKeyword: 'Text {{keyword}} to {{phone}}',
+  whatsapp: 'WhatsApp {{phone}}',
+  menuOption: 'Then choose option {{option}}',
+  onlyIn: '{{region}} only',
+  hoursUnknown: 'Hours not stated',
+  inDanger: 'If you are in danger right now',
+  listComma: ', ',
+  languages: {
+    en: 'English',
+    es: 'Spanish',
+    zh: 'Chinese',
+    fr: 'French',
+    hi: 'Hindi',
+    id: 'Indonesian',
+    ja: 'Japanese',
+    ko: 'Korean',
+    ms: 'Malay',
+    pt: 'Portuguese',
+    ta: 'Tamil',
+    th: 'Thai',
+    tl: 'Filipino',
+    vi: 'Vietnamese',
+  },
+  byHand: {
+    call: {
+      title: 'If the call didn’t start',
+      detail: 'Dial this number on any phone.',
+    },
+    sms: {
+      title: 'If your messages didn’t open',
+      detail: 'Text this number from any mobile phone.',
+    },
+    whatsapp: {
+      title: 'If WhatsApp didn’t open',
+      detail: 'Write to this number in WhatsApp.',
+    },
+    message: 'Your message: {{message}}',
+  },
   card: {
     title: 'You deserve support right now',
-    emergency: 'Emergency: {{phone}}',
+    quietTitle: 'If you’d like to talk, someone will listen',
+    announcement: '{{title}}. Ways to get help are on the screen.',
+    emergency: 'In danger now? Call {{phone}}',
     more: 'More help',
+  },
+  withoutCalling: 'If calling feels like too much',
+  breathe: {
+    title: 'Breathe with me',
+    detail: 'One minute, nothing to do',
+  },
+  grounding: {
+    title: 'Five senses',
+    detail: 'Come back to where you are',
+  },
+  afterwards: {
+    title: 'You got through this moment',
+    detail: 'Stay as long as you need. If it still feels like too much, a person can help you carry it.',
+    reach: 'Talk to someone',
   },
 };

@@ -1,1 +1,61 @@
-export const exercises = {};
+export const exercises = {
+  title: 'Exercises',
+  category: 'Category',
+  all: 'All',
+  categories: {
+    breathing: 'Breathing',
+    meditation: 'Meditation',
+    gratitude: 'Gratitude',
+    selfcare: 'Self-care',
+  },
+  minutes: '{{minutes}} min',
+  suggested: 'For right now',
+  none: {
+    title: 'No exercises here yet',
+    detail: 'Try another category, or take a minute to breathe.',
+  },
+  gone: {
+    title: 'This exercise is no longer here',
+    action: 'See all exercises',
+  },
+  start: 'Start',
+  again: 'Once more',
+  phaseLength: '{{phase}} {{seconds}} s',
+  easyBreath: 'Don’t force it. If you feel dizzy, go back to your usual breathing.',
+  easySteps: 'Skip anything that doesn’t feel right, and stop whenever you like.',
+  player: {
+    phases: {
+      settle: 'Get comfortable',
+      in: 'Breathe in',
+      hold: 'Hold',
+      out: 'Breathe out',
+    },
+    round: 'Round {{part}} of {{parts}}',
+    step: 'Step {{part}} of {{parts}}',
+    progress: 'Progress',
+    pause: 'Pause',
+    paused: 'Paused',
+    resume: 'Resume',
+    next: 'Next step',
+    restart: 'Start over',
+    stop: 'Stop',
+    voice: 'Voice',
+    haptics: 'Vibration',
+  },
+  gratitude: {
+    question: 'What are you thankful for?',
+    lines: {
+      first: 'First',
+      second: 'Second',
+      third: 'Third',
+    },
+    writeOne: 'Write at least one, however small.',
+    pickMood: 'Choose the face that is closest.',
+    save: 'Save to my journal',
+    saved: 'Your lines are in your journal, for a day when you need them.',
+  },
+  finished: {
+    title: 'You made time for yourself',
+    detail: 'Notice how you feel. Calmer or just the same, both are okay.',
+  },
+};

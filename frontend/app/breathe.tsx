@@ -1,0 +1,1 @@
+export { BreatheScreen as default } from '@/features/crisis/crisis-screen';

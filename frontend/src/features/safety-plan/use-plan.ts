@@ -1,0 +1,44 @@
+import { countCharacters } from '@remanso/core/text';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useRecordQuery } from '@/lib/records/use-records';
+import { currentMember } from '@/store/session';
+import { PLAN_LIMITS, type PlanLine } from './plan';
+import { lineWriter, readPlan, saveLine, type Wording } from './plan-store';
+
+const TYPING_PAUSE_MS = 400;
+
+export const usePlan = () => useRecordQuery('safetyPlan', [], readPlan);
+
+export const useAddLine = () =>
+  useMutation({ mutationFn: (line: PlanLine) => saveLine(currentMember().records, line) });
+
+export const useRemoveLine = () =>
+  useMutation({ mutationFn: (line: PlanLine) => currentMember().records.remove([line.id]) });
+
+/** A line being typed. It is saved at each pause, and once more when its editor goes away. */
+export function useLineDraft(line: PlanLine) {
+  const [write] = useState(() => lineWriter(currentMember().records, line));
+  const [wording, setWording] = useState<Wording>(line);
+  const saving = useMutation({ mutationFn: write, scope: { id: line.id } });
+  const isTooLong = (part: keyof Wording) => countCharacters(wording[part]) > PLAN_LIMITS[part];
+  const fits = !isTooLong('text') && !isTooLong('phone');
+
+  const save = useEffectEvent(() => {
+    if (fits && wording !== line) saving.mutate(wording);
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => save(), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wording]);
+  useEffect(() => () => save(), []);
+
+  return {
+    wording,
+    setWording,
+    saving,
+    fits,
+    isTooLong,
+    isSaved: saving.isSuccess && saving.variables === wording,
+  };
+}
