@@ -27,6 +27,12 @@ async function visit(page, country) {
   await button(page, country).click();
 }
 
+/** A device asks for the others' changes when it comes to the front. */
+async function lookAgain(page) {
+  await page.evaluate(() => window.dispatchEvent(new Event('focus')));
+  return screen(page).textContent();
+}
+
 test('acceptance 6: with no network and no account, Help now lists hotlines and dials one', async ({
   page,
   context,
@@ -98,7 +104,8 @@ test('a safety plan started offline on two devices becomes one sealed plan', asy
     await button(device, 'Back').click();
     await device.context().setOffline(false);
   }
-  for (const device of devices) await expect(screen(device)).toContainText(/My thoughts race.*Aunt Marisol/);
+  for (const device of devices)
+    await expect.poll(() => lookAgain(device)).toMatch(/My thoughts race.*Aunt Marisol/);
   const stored = await sql('SELECT * FROM records WHERE user_id = $1', [account.id]);
   expect(stored).toHaveLength(2);
   expect(JSON.stringify(stored)).not.toMatch(/Marisol|555-0100|thoughts/);

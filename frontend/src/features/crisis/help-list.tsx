@@ -33,8 +33,16 @@ export function HelpList({ onClose, onCalm, children }: HelpListProps) {
   const groups = groupByService(linesFor(useHotlines(), country));
   const choose = () => setIsChoosing(true);
 
+  // A new key starts the list at its top, so that the first number is in view on the way back.
+  const [departures, setDepartures] = useState(0);
+  const calm = (calming: Calming) => {
+    setDepartures(departures + 1);
+    onCalm(calming);
+  };
+
   return (
     <Screen
+      key={departures}
       title={t('common.helpNow')}
       onBack={onClose}
       help={
@@ -63,13 +71,13 @@ export function HelpList({ onClose, onCalm, children }: HelpListProps) {
           icon="leaf-outline"
           title={t('crisis.breathe.title')}
           detail={t('crisis.breathe.detail')}
-          onPress={() => onCalm('breathe')}
+          onPress={() => calm('breathe')}
         />
         <Row
           icon="hand-left-outline"
           title={t('crisis.grounding.title')}
           detail={t('crisis.grounding.detail')}
-          onPress={() => onCalm('grounding')}
+          onPress={() => calm('grounding')}
         />
       </Section>
       {groups.length > 0 && (
