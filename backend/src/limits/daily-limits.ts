@@ -34,11 +34,11 @@ export class DailyLimits {
     return taken.length > 0;
   }
 
-  /** Returns a use that failed on our side. */
-  async giveBack({ name }: Allowance, caller: Caller, manager = this.database.manager) {
-    await manager.query(
-      'UPDATE daily_counters SET used = used - 1 WHERE user_id = $1 AND name = $2 AND used > 0',
-      [caller.userId, name],
+  async isSpent({ name, perDay }: Allowance, caller: Caller): Promise<boolean> {
+    const spent = await this.database.query<unknown[]>(
+      'SELECT FROM daily_counters WHERE user_id = $1 AND name = $2 AND used >= $3 AND resets_at > now()',
+      [caller.userId, name, perDay],
     );
+    return spent.length > 0;
   }
 }

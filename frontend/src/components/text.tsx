@@ -45,5 +45,10 @@ export function Text({
   ...props
 }: TextProps) {
   const [size, weight] = VARIANTS[variant];
-  return <NativeText className={`${size} ${useFontClass(weight)} ${TONES[tone]} ${className}`} {...props} />;
+  return (
+    <NativeText
+      className={`min-w-0 ${size} ${useFontClass(weight)} ${TONES[tone]} ${className}`}
+      {...props}
+    />
+  );
 }
