@@ -1,3 +1,3 @@
 import { lazyScreen } from '@/components/lazy';
 
-export default lazyScreen(async () => (await import('@/features/community/feed-screen')).FeedScreen);
+export default lazyScreen(async () => (await import('@/features/community/screens')).FeedScreen);

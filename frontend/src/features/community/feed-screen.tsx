@@ -1,3 +1,110 @@
+import { TOPICS, type Topic } from '@remanso/core/community';
+import type { Language } from '@remanso/core/languages';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/button';
+import { Chip, ChipChoice } from '@/components/chip';
+import { Icon } from '@/components/icon';
+import { OfflineNotice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useLanguage } from '@/store/settings';
+import { EndlessList } from './endless-list';
+import { LanguageFilter } from './language-filter';
+import { AuthorNotices, SuspensionNotice } from './notices';
+import { PostCard } from './post-card';
+import { RulesButton } from './rules';
+import { useFeed } from './use-posts';
+import { useStanding } from './use-standing';
+
+function MyStoriesChip({ count = 0 }: { count?: number }) {
+  const { t } = useTranslation();
+  const title = t('community.mine.title');
+  return (
+    <View className="max-w-full">
+      <Chip
+        label={title}
+        aria-label={count ? `${title}: ${t('community.post.newReplies', { count })}` : title}
+        onPress={() => router.push('/my-stories')}
+      />
+      {count > 0 && <View className="absolute right-0 top-0 h-3 w-3 rounded-full bg-calm" />}
+    </View>
+  );
+}
+
 export function FeedScreen() {
-  return null;
+  const { t } = useTranslation();
+  const ownLanguage = useLanguage();
+  const [topic, setTopic] = useState<Topic | null>(null);
+  // Until the member chooses, the feed follows the app's language.
+  const [language = ownLanguage, setLanguage] = useState<Language | null>();
+  const feed = useFeed({ topic: topic ?? undefined, language: language ?? undefined });
+  const standing = useStanding();
+
+  const header = (
+    <>
+      <SuspensionNotice standing={standing.data} />
+      <AuthorNotices posts={standing.data?.notices} />
+      <View className="flex-row items-center gap-2">
+        <Touchable
+          onPress={() => router.push({ pathname: '/story/new', params: topic ? { topic } : {} })}
+          className="min-h-12 flex-1 flex-row items-center gap-3 rounded-control border border-line-input bg-raised-1 px-4 py-2"
+        >
+          <Icon name="create-outline" />
+          <Text tone="soft" className="flex-1">
+            {t('community.feed.share')}
+          </Text>
+        </Touchable>
+        <RulesButton />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <MyStoriesChip count={standing.data?.newReplyCount} />
+        <LanguageFilter value={language} onChange={setLanguage} />
+        {/* A mouse or a screen reader cannot pull. */}
+        <IconButton
+          icon="refresh"
+          label={t('community.feed.refresh')}
+          disabled={feed.query.isRefetching}
+          onPress={() => void Promise.all([feed.refresh(), standing.refetch()])}
+          className="ml-auto"
+        />
+      </View>
+    </>
+  );
+  const showAll = () => {
+    setTopic(null);
+    setLanguage(null);
+  };
+  const empty = (
+    <EmptyState
+      icon="people-outline"
+      title={t('community.feed.emptyTitle')}
+      detail={t('community.feed.emptyDetail')}
+    >
+      {(topic ?? language) && <Button look="plain" label={t('community.feed.showAll')} onPress={showAll} />}
+    </EmptyState>
+  );
+
+  return (
+    <Screen title={t('shell.tabs.community')} scrolls={false}>
+      <View className="gap-3 pb-3">
+        <ChipChoice
+          scrolls
+          label={t('community.topic')}
+          options={[null, ...TOPICS]}
+          labelOf={(option) => (option ? t(`community.topics.${option}`) : t('community.allTopics'))}
+          value={topic}
+          onChange={(option) => setTopic(option)}
+        />
+        <OfflineNotice />
+      </View>
+      <EndlessList key={topic} source={feed} header={header} empty={empty} onRefresh={standing.refetch}>
+        {(story) => <PostCard isPreview post={story} />}
+      </EndlessList>
+    </Screen>
+  );
 }

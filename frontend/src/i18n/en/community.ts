@@ -63,6 +63,7 @@ export const community = {
     goneTitle: 'This story isn’t available',
     goneDetail: 'It may be under review, or from an alias you blocked.',
     toFeed: 'Read other stories',
+    sent: 'Your reply is posted',
     held: 'Sent. A moderator will read it first.',
   },
   compose: {
@@ -72,6 +73,7 @@ export const community = {
     language: 'Written in',
     publish: 'Share',
     published: 'Your story is shared',
+    notSent: 'That didn’t go through. Your words are still here.',
     draftUnsaved: 'This device can’t keep your draft. It stays only while this screen is open.',
   },
   check: {

@@ -31,7 +31,6 @@ export const moderation = {
     deletedAccount: 'Deleted account',
     suspended: 'Suspended',
     mine: 'You wrote this, so another moderator must rule on it.',
-    openThread: 'Open the thread',
     earlier: 'Earlier rulings on this alias',
     noEarlier: 'No earlier rulings on this alias',
   },

@@ -65,6 +65,7 @@ export const community: Catalogue['community'] = {
     goneTitle: 'Esta historia no está disponible',
     goneDetail: 'Puede estar en revisión o ser de un alias que bloqueaste.',
     toFeed: 'Leer otras historias',
+    sent: 'Se publicó tu respuesta',
     held: 'Enviada. Moderación la leerá primero.',
   },
   compose: {
@@ -74,6 +75,7 @@ export const community: Catalogue['community'] = {
     language: 'Escrita en',
     publish: 'Compartir',
     published: 'Compartiste tu historia',
+    notSent: 'No se pudo enviar. Tus palabras siguen aquí.',
     draftUnsaved:
       'Este dispositivo no puede guardar tu borrador. Solo se conserva mientras sigas en esta pantalla.',
   },

@@ -36,7 +36,6 @@ export const moderation: Catalogue['moderation'] = {
     deletedAccount: 'Cuenta eliminada',
     suspended: 'Con suspensión',
     mine: 'Lo escribiste tú, así que debe decidir otra persona de moderación.',
-    openThread: 'Abrir la conversación',
     earlier: 'Decisiones previas sobre este alias',
     noEarlier: 'Sin decisiones previas sobre este alias',
   },

@@ -62,6 +62,7 @@ export const community: Catalogue['community'] = {
     goneTitle: '暂时看不到这个故事',
     goneDetail: '它可能正在审核中，或来自你屏蔽的化名。',
     toFeed: '看看其他故事',
+    sent: '回复已发布',
     held: '已发送。审核员会先看一看。',
   },
   compose: {
@@ -71,6 +72,7 @@ export const community: Catalogue['community'] = {
     language: '所用语言',
     publish: '发布',
     published: '你的故事已发布',
+    notSent: '没能发送成功，你写的内容还在。',
     draftUnsaved: '这台设备无法保存草稿，离开此页面后草稿将不再保留。',
   },
   check: {

@@ -26,7 +26,6 @@ export const moderation: Catalogue['moderation'] = {
     deletedAccount: '已注销的账号',
     suspended: '已禁言',
     mine: '这是你写的内容，需要由其他审核员处理。',
-    openThread: '打开完整对话',
     earlier: '此化名以往的处理记录',
     noEarlier: '此化名没有处理记录',
   },

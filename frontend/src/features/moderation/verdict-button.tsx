@@ -1,0 +1,24 @@
+import type { ModeratedItem } from '@remanso/core/contracts';
+import { useTranslation } from 'react-i18next';
+import { RulingButton } from './ruling';
+
+/** The two ways to settle an item, named for what they do to it in each state. */
+const LABELS = {
+  hide: { visible: 'hide', hidden: 'keepHidden', deleted: 'uphold' },
+  restore: { visible: 'keep', hidden: 'restore', deleted: 'dismiss' },
+} as const;
+
+export function VerdictButton({ item, way }: { item: ModeratedItem; way: keyof typeof LABELS }) {
+  const { t } = useTranslation();
+  return (
+    <RulingButton
+      label={t(`moderation.actions.${LABELS[way][item.status]}`)}
+      action={way === 'restore' && item.status !== 'hidden' ? 'keep' : way}
+      path={`items/${item.id}/${way}`}
+      version={item.version}
+      about={item.body}
+      look={way === 'hide' ? 'action' : 'quiet'}
+      className="grow"
+    />
+  );
+}
