@@ -10,6 +10,7 @@ import { FailureNotice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { ConfirmSheet, Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { api } from '@/lib/api/client';
 import { patchPost, refreshCommunity } from './use-posts';
