@@ -11,7 +11,7 @@ import {
   WORDS,
 } from './fixtures';
 
-const { crisis, safetyPlan } = WORDS.en;
+const { crisis, safetyPlan, shell } = WORDS.en;
 const tap = (page, name) => page.getByRole('button', { name }).click();
 
 async function openHelpOffline(page) {
@@ -78,6 +78,18 @@ test('breathing and grounding need no network and no account', async ({ page }) 
   await expect(page.getByText('Find five things you can see')).toBeVisible();
   await button(page, 'Help now').click();
   await expect(page.getByRole('button', { name: /Línea de la Vida/ })).toBeInViewport();
+});
+
+test('when the app cannot start, Help now still breathes and dials', async ({ page }) => {
+  await page.addInitScript(() => Object.defineProperty(window, 'indexedDB', { value: undefined }));
+  await page.goto('/');
+  await expect(page.getByText(shell.crash.title)).toBeVisible();
+  await button(page, 'Help now').click();
+  await visit(page, 'Chile');
+  await tap(page, crisis.breathe.title);
+  await button(page, 'Stop').click();
+  await tap(page, 'Call *4141');
+  await expect(page.getByRole('dialog')).toContainText('*4141');
 });
 
 test('a safety plan started offline on two devices becomes one sealed plan', async ({ page, newDevice }) => {

@@ -21,7 +21,7 @@ export const BREATHING: Exercise[] = [
     summary: {
       en: 'Six breaths between one thing and the next: before a call, after a hard message, or at your front door. Nobody needs to notice.',
       es: 'Seis respiraciones entre una cosa y otra: antes de una llamada, después de un mensaje difícil o al llegar a casa. Nadie tiene que notarlo.',
-      zh: '在两件事之间，留六次呼吸：打电话之前、看完一条难受的消息之后，或是进家门之前。没有人会察觉。',
+      zh: '在两件事之间，留六次呼吸：打电话之前、看完一条让人难受的消息之后，或是进家门之前。没有人会察觉。',
     },
     minutes: 1,
     pattern: { in: 4, hold: 1, out: 5 },
@@ -30,10 +30,10 @@ export const BREATHING: Exercise[] = [
   {
     id: 'when-panic-rises',
     category: 'breathing',
-    title: { en: 'When panic rises', es: 'Cuando sube el pánico', zh: '心慌的时候' },
+    title: { en: 'When panic rises', es: 'Cuando sube el pánico', zh: '惊恐来袭时' },
     summary: {
-      en: 'Small, easy breaths with nothing to hold. Rest a hand on your belly and join the rhythm when you can. If you have chest pain, or this is new to you, get medical help.',
-      es: 'Respiraciones cortas y suaves, sin retener el aire. Pon una mano en el abdomen y únete al ritmo cuando puedas. Si te duele el pecho o nunca te había pasado, busca atención médica.',
+      en: 'Soft, easy breaths with nothing to hold. Rest a hand on your belly and join the rhythm when you can. If you have chest pain, or this is new to you, get medical help.',
+      es: 'Respiraciones suaves, sin forzar ni retener el aire. Pon una mano en el abdomen y únete al ritmo cuando puedas. Si te duele el pecho o nunca te había pasado, busca atención médica.',
       zh: '轻轻地呼吸，不用憋气。把手放在腹部，能跟上时再跟上节奏。如果胸痛，或以前从没这样过，请及时就医。',
     },
     minutes: 2,

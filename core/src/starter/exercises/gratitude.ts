@@ -8,7 +8,7 @@ export const GRATITUDE: Exercise[] = [
     title: { en: 'Three good things', es: 'Tres cosas buenas', zh: '三件好事' },
     summary: {
       en: 'Look back over the past day for three things that went all right. They don’t cancel what hurts; they just get noticed too.',
-      es: 'Repasa el último día y encuentra tres cosas que estuvieron bien. No borran lo que duele, pero también merecen un lugar.',
+      es: 'Repasa tu día y encuentra tres cosas que estuvieron bien. No borran lo que duele, pero también merecen un lugar.',
       zh: '回想过去一天，找出三件还不错的事。它们不会抵消难过，只是也值得被看见。',
     },
     minutes: 2,
@@ -17,7 +17,7 @@ export const GRATITUDE: Exercise[] = [
       step(
         20,
         'Let the past day play back slowly, from when you woke up.',
-        'Repasa despacio el último día, desde que despertaste.',
+        'Repasa despacio tu día, desde que despertaste.',
         '从醒来那一刻起，把过去的一天慢慢回放一遍。',
       ),
       step(
@@ -111,12 +111,12 @@ export const GRATITUDE: Exercise[] = [
     ],
   },
   {
-    id: 'thanks-to-your-body',
+    id: 'thank-your-body',
     category: 'gratitude',
-    title: { en: 'Thanks to your body', es: 'Gracias, cuerpo', zh: '谢谢身体' },
+    title: { en: 'Thank your body', es: 'Gracias, cuerpo', zh: '谢谢身体' },
     summary: {
       en: 'This is about what your body does for you, not how it looks. You can be tired of it and thank it too.',
-      es: 'Se trata de lo que tu cuerpo hace por ti, no de cómo se ve. Puede cansarte y aun así puedes darle las gracias.',
+      es: 'Se trata de lo que tu cuerpo hace por ti, no de cómo se ve. Aunque a veces te canse, puedes darle las gracias.',
       zh: '不谈外表，只看身体为你做了什么。就算对它有些厌倦，也可以说声谢谢。',
     },
     minutes: 4,
@@ -187,7 +187,7 @@ export const GRATITUDE: Exercise[] = [
       step(
         40,
         'Say thank you for each one, using your own name. Leave out the “but.”',
-        'Date las gracias por cada cosa, con tu nombre. Sin agregar ningún “pero”.',
+        'Date las gracias por cada cosa, con tu nombre. Sin agregar ningún «pero».',
         '叫着自己的名字，为每一件事道谢。后面不要加“但是”。',
       ),
     ],

@@ -84,7 +84,7 @@ export const MEDITATION: Exercise[] = [
         55,
         'Feel your whole body at once, breathing.',
         'Siente todo el cuerpo a la vez, respirando.',
-        '感受整个身体，正在一起呼吸。',
+        '感受整个身体都在呼吸。',
       ),
       step(
         25,
@@ -127,7 +127,7 @@ export const MEDITATION: Exercise[] = [
       step(
         60,
         'When you notice you have drifted, say “thinking” to yourself, and come back.',
-        'Cuando notes que te distrajiste, di por dentro “pensando” y regresa.',
+        'Cuando notes que te distrajiste, di por dentro «pensando» y regresa.',
         '发现自己走神了，就在心里说一声“在想事情”，再回来。',
       ),
       step(
@@ -159,7 +159,7 @@ export const MEDITATION: Exercise[] = [
       step(
         40,
         'Imagine sitting on the grass by a shallow, slow river. Leaves drift past.',
-        'Imagina que te sientas en el pasto junto a un río bajo y tranquilo. Pasan hojas flotando.',
+        'Imagina que te sientas en el pasto junto a un río poco profundo y tranquilo. Pasan hojas flotando.',
         '想象你坐在草地上，面前是一条浅浅的小溪，落叶缓缓漂过。',
       ),
       step(
@@ -171,13 +171,13 @@ export const MEDITATION: Exercise[] = [
       step(
         70,
         'Do the same with each one: worries, plans, even “I’m doing this wrong.”',
-        'Haz lo mismo con cada uno: preocupaciones, planes, incluso “lo estoy haciendo mal”.',
+        'Haz lo mismo con cada uno: preocupaciones, planes, incluso «lo estoy haciendo mal».',
         '每个念头都这样放上去：担心、打算，连“我做得不对”也一样。',
       ),
       step(
         70,
         'If a leaf gets stuck, let it stay. Try saying, “I notice that thought is here again.”',
-        'Si una hoja se atora, déjala estar. Prueba decir: “Noto que ese pensamiento volvió”.',
+        'Si una hoja se atora, déjala estar. Prueba decir: «Noto que ese pensamiento volvió».',
         '如果有片叶子卡住了，就让它停着。试着说：“我注意到，这个念头又来了。”',
       ),
       step(
@@ -215,19 +215,19 @@ export const MEDITATION: Exercise[] = [
       step(
         80,
         'Tell them silently: “I hope you are safe. I hope today is gentle with you.”',
-        'Dile en silencio: “Que estés a salvo. Que el día te trate bien”.',
-        '在心里对他们说：“愿你平安，愿你今天被温柔对待。”',
+        'Dile en silencio: «Que estés a salvo. Que el día te trate bien».',
+        '在心里向对方说：“愿你平安，愿你今天被温柔对待。”',
       ),
       step(
         60,
         'Picture them wishing you the same. All you need to do is hear it.',
         'Imagina que te desea lo mismo. Solo tienes que escucharlo.',
-        '想象他们也这样祝愿你。你只要听着就好。',
+        '想象对方也这样祝愿你。你只要听着就好。',
       ),
       step(
         90,
         'Now in your own voice: “I hope I am safe. I hope I can be gentle with myself.”',
-        'Ahora con tu propia voz: “Que yo esté a salvo. Que pueda tratarme bien”.',
+        'Ahora con tu propia voz: «Que yo esté a salvo. Que pueda tratarme bien».',
         '现在对自己说：“愿我平安，愿我能温柔地对待自己。”',
       ),
       step(
@@ -239,7 +239,7 @@ export const MEDITATION: Exercise[] = [
       step(
         60,
         'Think of everyone who feels as you do right now. “I hope we all find some rest.”',
-        'Piensa en toda la gente que ahora se siente como tú. “Que encontremos descanso”.',
+        'Piensa en toda la gente que ahora se siente como tú. «Que encontremos descanso».',
         '想想此刻和你有同样感受的人。“愿我们都能歇一歇。”',
       ),
       step(
@@ -270,7 +270,7 @@ export const MEDITATION: Exercise[] = [
       ),
       step(
         150,
-        'Count your breaths out, from one to ten. When you lose count, start at one.',
+        'Count each out-breath, from one to ten. When you lose count, start at one.',
         'Cuenta tus exhalaciones del uno al diez. Si pierdes la cuenta, vuelve al uno.',
         '数自己的呼气，从一数到十。数乱了，就再从一开始。',
       ),

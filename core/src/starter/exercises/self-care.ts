@@ -179,7 +179,7 @@ export const SELF_CARE: Exercise[] = [
       step(
         40,
         'Name the feeling underneath, plainly: “This is shame,” or “This is fear.”',
-        'Nombra con sencillez lo que hay debajo: “Esto es vergüenza” o “Esto es miedo”.',
+        'Nombra con sencillez lo que hay debajo: «Esto es vergüenza» o «Esto es miedo».',
         '直接说出藏在下面的感受：“这是羞愧”，或者“这是害怕”。',
       ),
       step(
@@ -249,7 +249,7 @@ export const SELF_CARE: Exercise[] = [
   {
     id: 'reach-out',
     category: 'selfcare',
-    title: { en: 'Reach out a little', es: 'Acércate a alguien', zh: '轻轻联系一个人' },
+    title: { en: 'Reach out a little', es: 'Acércate a alguien', zh: '试着联系一个人' },
     summary: {
       en: 'Low moods tell us to keep to ourselves. Get one small message ready, with no need to explain anything.',
       es: 'El desánimo nos pide aislarnos. Prepara un mensaje corto, sin tener que explicar nada.',
@@ -267,13 +267,13 @@ export const SELF_CARE: Exercise[] = [
       step(
         40,
         'If “I’d be bothering them” comes up, ask how you would feel if they wrote to you.',
-        'Si aparece el “voy a molestar”, pregúntate qué sentirías si esa persona te escribiera.',
+        'Si aparece el «voy a molestar», pregúntate qué sentirías si esa persona te escribiera.',
         '如果冒出“会不会打扰人家”的念头，就想想：对方来找你，你会是什么感觉？',
       ),
       step(
         60,
         'Find one easy line. “I thought of you today. How are you?” is enough. So is a photo.',
-        'Busca una frase fácil. Basta con “Hoy me acordé de ti, ¿cómo estás?”. Una foto también sirve.',
+        'Busca una frase fácil. Basta con «Hoy me acordé de ti, ¿cómo estás?». Una foto también sirve.',
         '想一句简单的话。“今天想起你了，最近好吗？”就够了，发张照片也行。',
       ),
       step(

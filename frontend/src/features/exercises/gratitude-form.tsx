@@ -10,7 +10,7 @@ import { MoodPicker } from '@/components/mood-picker';
 import { FailureNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { QuietOffer } from '@/features/crisis/quiet-offer';
+import { HelpWhileWriting } from '@/features/journal/entry/help-offer';
 import { saveEntry } from '@/features/journal/save-entry';
 
 const LINES = ['first', 'second', 'third'] as const;
@@ -66,7 +66,7 @@ export function GratitudeForm({ title, onSaved }: { title: string; onSaved(note:
           error={problemOf(name)}
         />
       ))}
-      <QuietOffer text={note} />
+      <HelpWhileWriting note={note} />
       <Text variant="label" tone="soft">
         {t('common.howAreYou')}
       </Text>

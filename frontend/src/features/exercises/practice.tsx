@@ -7,7 +7,7 @@ import { FailureNotice } from '@/components/notice';
 import { goBack, Screen } from '@/components/screen';
 import { IsCovered } from '@/components/sheet';
 import { useReadContent } from '@/components/translated';
-import { QuietOffer } from '@/features/crisis/quiet-offer';
+import { HelpWhileWriting } from '@/features/journal/entry/help-offer';
 import { GratitudeForm } from './gratitude-form';
 import { Player } from './player/player';
 import { PoolMessage } from './player/pool-message';
@@ -61,7 +61,7 @@ export function Practice({ exercise, onAgain }: { exercise: Exercise; onAgain():
         </>
       }
     >
-      <QuietOffer text={note} />
+      <HelpWhileWriting note={note} />
       <PoolMessage
         title={t('exercises.finished.title')}
         detail={t(note ? 'exercises.gratitude.saved' : 'exercises.finished.detail')}

@@ -6,11 +6,18 @@ import { FailureNotice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { hasContacts, numbersIn, PLAN_LIMITS, type PlanLine } from './plan';
+import type { Wording } from './plan-store';
 import { useLineDraft } from './use-plan';
 
-export function LineSheet({ line, onClose }: { line: PlanLine; onClose(): void }) {
+interface LineSheetProps {
+  line: PlanLine;
+  onClose(): void;
+  onUnsaved(wording: Wording): void;
+}
+
+export function LineSheet({ line, onClose, onUnsaved }: LineSheetProps) {
   const { t } = useTranslation();
-  const { wording, setWording, saving, fits, isTooLong, isSaved } = useLineDraft(line);
+  const { wording, setWording, saving, fits, isTooLong, isSaved } = useLineDraft(line, onUnsaved);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isContact = hasContacts(line.step);
   const canDial = numbersIn(wording.phone).every(({ dial }) => dial);

@@ -47,6 +47,7 @@ export function StepEditor({ step, lines }: { step: PlanStep; lines: PlanLine[] 
         />
       ))}
       <FailureNotice error={add.error ?? remove.error} />
+      {add.isError && <Button label={t('common.retry')} onPress={() => add.mutate(add.variables)} />}
       {lines.length >= PLAN_LIMITS.linesPerStep ? (
         <Notice message={t('safetyPlan.full', { limit: PLAN_LIMITS.linesPerStep })} />
       ) : (
@@ -68,7 +69,14 @@ export function StepEditor({ step, lines }: { step: PlanStep; lines: PlanLine[] 
           )}
         </>
       )}
-      {editing && <LineSheet key={editing.id} line={editing} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <LineSheet
+          key={editing.id}
+          line={editing}
+          onUnsaved={({ text, phone }) => add.mutate({ ...blankLine(step), text, phone })}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </>
   );
 }

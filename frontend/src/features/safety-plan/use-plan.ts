@@ -16,22 +16,25 @@ export const useAddLine = () =>
 export const useRemoveLine = () =>
   useMutation({ mutationFn: (line: PlanLine) => currentMember().records.remove([line.id]) });
 
-/** A line being typed. It is saved at each pause, and once more when its editor goes away. */
-export function useLineDraft(line: PlanLine) {
+/**
+ * A line being typed. It is saved at each pause, and once more when its editor goes away.
+ * If that last save fails, `onUnsaved` gets the words.
+ */
+export function useLineDraft(line: PlanLine, onUnsaved: (wording: Wording) => void) {
   const [write] = useState(() => lineWriter(currentMember().records, line));
   const [wording, setWording] = useState<Wording>(line);
   const saving = useMutation({ mutationFn: write, scope: { id: line.id } });
   const isTooLong = (part: keyof Wording) => countCharacters(wording[part]) > PLAN_LIMITS[part];
   const fits = !isTooLong('text') && !isTooLong('phone');
 
-  const save = useEffectEvent(() => {
-    if (fits && wording !== line) saving.mutate(wording);
+  const save = useEffectEvent((isLast: boolean) => {
+    if (fits && wording !== line) saving.mutateAsync(wording).catch(() => isLast && onUnsaved(wording));
   });
   useEffect(() => {
-    const timer = setTimeout(() => save(), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => save(false), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [wording]);
-  useEffect(() => () => save(), []);
+  useEffect(() => () => save(true), []);
 
   return {
     wording,

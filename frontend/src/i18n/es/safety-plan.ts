@@ -31,7 +31,7 @@ export const safetyPlan: Catalogue['safetyPlan'] = {
   undo: 'Deshacer',
   call: 'Llamar a {{name}}',
   text: 'Escribir a {{name}}',
-  youCouldSay: 'Podrías decir: “{{opening}}”',
+  youCouldSay: 'Podrías decir: «{{opening}}»',
   steps: {
     signs: {
       title: 'Mis señales de alerta',
