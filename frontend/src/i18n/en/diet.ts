@@ -25,6 +25,7 @@ export const diet = {
   length_other: '{{count}} days',
   plan: 'Meal plan',
   yourPlan: 'Your plan',
+  day: 'Day of the plan',
   dayOf: 'Day {{day}} of {{days}}',
   previousDay: 'Previous day',
   nextDay: 'Next day',
@@ -35,6 +36,7 @@ export const diet = {
   replace: {
     title: 'Start this plan today?',
     message: 'It takes the place of “{{plan}}” and begins at day 1.',
+    same: 'You are following it now. It will go back to day 1.',
   },
   stop: {
     action: 'Stop this plan',
@@ -43,7 +45,7 @@ export const diet = {
     confirm: 'Stop',
   },
   finished: {
-    title: 'Your plan has come to its end',
+    title: 'That’s the end of your plan',
     detail: 'However much of it you used is enough. Repeat it, or try another.',
   },
   withdrawn: {

@@ -25,8 +25,9 @@ export const diet: Catalogue['diet'] = {
   noPlans: 'Aún no hay planes de esta duración. Prueba con otra.',
   length_one: '{{count}} día',
   length_other: '{{count}} días',
-  plan: 'Plan de comidas',
+  plan: 'Menú',
   yourPlan: 'Tu plan',
+  day: 'Día del plan',
   dayOf: 'Día {{day}} de {{days}}',
   previousDay: 'Día anterior',
   nextDay: 'Día siguiente',
@@ -37,6 +38,7 @@ export const diet: Catalogue['diet'] = {
   replace: {
     title: '¿Empezar este plan hoy?',
     message: 'Toma el lugar de «{{plan}}» y comienza en el día 1.',
+    same: 'Ya lo estás siguiendo. Volverá al día 1.',
   },
   stop: {
     action: 'Dejar este plan',

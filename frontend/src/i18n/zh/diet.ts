@@ -18,7 +18,7 @@ export const diet: Catalogue['diet'] = {
   noAllergens: '所列食材不含常见过敏原',
   eaten: '吃过了',
   eatenMeal: '吃过了：{{meal}}',
-  idea: '这一餐可以吃',
+  idea: '这一餐的小提议',
   choose: '选一份餐单',
   otherPlans: '全部餐单',
   period: '餐单时长',
@@ -26,6 +26,7 @@ export const diet: Catalogue['diet'] = {
   length_other: '{{count}} 天',
   plan: '餐单',
   yourPlan: '你的餐单',
+  day: '餐单的第几天',
   dayOf: '第 {{day}} 天，共 {{days}} 天',
   previousDay: '前一天',
   nextDay: '后一天',
@@ -36,6 +37,7 @@ export const diet: Catalogue['diet'] = {
   replace: {
     title: '从今天开始这份餐单？',
     message: '它会替换“{{plan}}”，从第 1 天开始。',
+    same: '你正在使用这份餐单，它会回到第 1 天。',
   },
   stop: {
     action: '停用这份餐单',
