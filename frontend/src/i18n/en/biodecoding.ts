@@ -1,8 +1,9 @@
 export const biodecoding = {
+  title: 'Biodecoding',
   areas: {
     head: 'Head',
     face: 'Face and jaw',
-    neck: 'Neck and throat',
+    neck: 'Neck and shoulders',
     chest: 'Chest',
     belly: 'Belly',
     back: 'Back',
@@ -13,9 +14,11 @@ export const biodecoding = {
   },
   question: 'Where do you notice it?',
   area: 'Body area',
-  front: 'Front',
-  behind: 'Back',
+  front: 'From the front',
+  behind: 'From behind',
   search: 'Search for a body signal',
+  searchHint: 'Search signals',
+  everydayOnly: 'Only for mild, everyday signals',
   clearSearch: 'Clear the search',
   found_one: '{{count}} signal',
   found_other: '{{count}} signals',
@@ -54,7 +57,13 @@ export const biodecoding = {
     whole: 'Get emergency help for fainting, a seizure, sudden confusion or weakness on one side.',
   },
   emergency: {
-    title: 'This could be an emergency',
+    titles: {
+      heart: 'Chest pain or a racing heart can be an emergency',
+      breathing: 'Trouble breathing is an emergency',
+      stroke: 'These can be signs of a stroke',
+      poisoning: 'An overdose or poisoning is an emergency',
+      other: 'This could be an emergency',
+    },
     detail:
       'If it is happening now, to you or someone near you, call emergency services. Don’t wait to see whether it is stress.',
     call: 'Call {{phone}}',

@@ -1,10 +1,12 @@
 import type { Catalogue } from '../catalogue';
 
 export const biodecoding: Catalogue['biodecoding'] = {
+  // With a soft hyphen, since the word is wider than a phone's header.
+  title: 'Biodes\u00ADcodificación',
   areas: {
     head: 'Cabeza',
     face: 'Cara y mandíbula',
-    neck: 'Cuello y garganta',
+    neck: 'Cuello y hombros',
     chest: 'Pecho',
     belly: 'Abdomen',
     back: 'Espalda',
@@ -18,6 +20,8 @@ export const biodecoding: Catalogue['biodecoding'] = {
   front: 'De frente',
   behind: 'De espaldas',
   search: 'Busca una señal del cuerpo',
+  searchHint: 'Buscar señales',
+  everydayOnly: 'Solo para señales leves y cotidianas',
   clearSearch: 'Borrar la búsqueda',
   found_one: '{{count}} señal',
   found_other: '{{count}} señales',
@@ -58,7 +62,13 @@ export const biodecoding: Catalogue['biodecoding'] = {
       'Llama a emergencias ante un desmayo, una convulsión, confusión repentina o debilidad en un lado del cuerpo.',
   },
   emergency: {
-    title: 'Esto podría ser una emergencia',
+    titles: {
+      heart: 'El dolor de pecho o las palpitaciones pueden ser una emergencia',
+      breathing: 'La dificultad para respirar es una emergencia',
+      stroke: 'Pueden ser señales de un derrame cerebral',
+      poisoning: 'Una sobredosis o intoxicación es una emergencia',
+      other: 'Esto podría ser una emergencia',
+    },
     detail:
       'Si te está pasando ahora, a ti o a alguien cerca, llama a emergencias. No esperes a ver si es estrés.',
     call: 'Llamar al {{phone}}',

@@ -1,10 +1,11 @@
 import type { Catalogue } from '../catalogue';
 
 export const biodecoding: Catalogue['biodecoding'] = {
+  title: '身心解码',
   areas: {
     head: '头部',
     face: '面部和下巴',
-    neck: '颈部和喉咙',
+    neck: '肩颈和喉咙',
     chest: '胸部',
     belly: '腹部',
     back: '腰背',
@@ -18,6 +19,8 @@ export const biodecoding: Catalogue['biodecoding'] = {
   front: '正面',
   behind: '背面',
   search: '搜索身体信号',
+  searchHint: '搜索身体信号',
+  everydayOnly: '以下只适用于轻微的日常信号',
   clearSearch: '清除搜索',
   found_other: '{{count}} 个信号',
   noMatch: {
@@ -52,7 +55,13 @@ export const biodecoding: Catalogue['biodecoding'] = {
     whole: '如果晕倒、抽搐、突然意识模糊或半边身体无力，请立即呼叫急救。',
   },
   emergency: {
-    title: '这可能是急症',
+    titles: {
+      heart: '胸痛、胸闷或心慌可能是急症',
+      breathing: '呼吸困难是急症',
+      stroke: '这可能是中风的征兆',
+      poisoning: '服药过量或中毒是急症',
+      other: '这可能是急症',
+    },
     detail: '如果你或身边的人正出现这种情况，请马上拨打急救电话，不要等着看是不是压力造成的。',
     call: '拨打 {{phone}}',
     findNumber: '查找当地急救电话',
