@@ -7,12 +7,19 @@ const REPLIES = {
   zh: '（预设回复。）谢谢你愿意告诉我。听起来你承受了很多。最让你难受的是哪一部分？',
 };
 
-/** Streams one fixed reply, in the language of the system prompt. */
+/**
+ * Streams one fixed reply, in the language of the system prompt. A message can steer it: `/say TEXT` makes it
+ * write that text, markers included; `/long` makes it go on and on; `/fail` makes it fail.
+ */
 export const scriptedModel: ChatModel = {
-  async *reply([system], signal) {
-    const prompt = system?.content ?? '';
+  async *reply(messages, signal) {
+    const prompt = messages[0]?.content ?? '';
+    const said = messages.at(-1)?.content ?? '';
+    if (said.includes('/fail')) throw new Error('The scripted model was asked to fail.');
+
     const language = prompt.includes('中文') ? 'zh' : prompt.includes('español') ? 'es' : 'en';
-    for (const piece of REPLIES[language].match(/.{1,6}/gu) ?? [])
-      yield await setTimeout(25, piece, { signal });
+    const reply = said.split('/say ')[1] ?? REPLIES[language];
+    const text = said.includes('/long') ? `${reply} `.repeat(30) : reply;
+    for (const piece of text.match(/.{1,6}/gsu) ?? []) yield await setTimeout(25, piece, { signal });
   },
 };

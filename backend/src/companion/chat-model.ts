@@ -10,3 +10,13 @@ export interface ChatModel {
 }
 
 export const CHAT_MODEL = Symbol('chat model');
+
+/** Ends a reply that ran out of room. What came before it stands, marked as cut off. */
+export class ReplyTooLong extends Error {}
+
+/** The model fell silent, broke off or said nothing. Logs keep an error's class and code, never its message. */
+export class ModelFailure extends Error {
+  constructor(readonly code: 'stalled' | 'unfinished' | 'empty') {
+    super(code);
+  }
+}

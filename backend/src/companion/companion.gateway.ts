@@ -4,69 +4,89 @@ import {
   MessageBody,
   SubscribeMessage,
   WebSocketGateway,
+  type OnGatewayConnection,
   type OnGatewayDisconnect,
 } from '@nestjs/websockets';
-import { CLOSE_UNAUTHENTICATED, COMPANION_LIMITS, COMPANION_PATH } from '@remanso/core/companion';
-import { authFrame, userMessageFrame, type ServerFrame } from '@remanso/core/contracts';
+import { CLOSE_UNAUTHENTICATED, COMPANION_PATH } from '@remanso/core/companion';
+import type { UserMessageFrame } from '@remanso/core/contracts';
 import type { WebSocket } from 'ws';
-import { DailyLimits, type Allowance } from '../limits/daily-limits';
 import { LOGGER, type Logger } from '../logging/logger';
 import { SessionsService } from '../sessions/sessions.service';
-import { CHAT_MODEL, type ChatModel, type ModelMessage } from './chat-model';
-import { SYSTEM_PROMPTS } from './prompt';
+import type { Connection } from './connection';
+import { Connections } from './connections';
+import { FRAME_EVENT, type ReceivedFrame } from './socket-adapter';
+import { Turn } from './turn';
+import { TurnsService } from './turns.service';
 
-const MESSAGES: Allowance = { name: 'companion', perDay: COMPANION_LIMITS.messagesPerDay };
+const CLOSE_SERVER_ERROR = 1011;
 
-const send = (socket: WebSocket, frame: ServerFrame) => socket.send(JSON.stringify(frame));
-
-@WebSocketGateway({ path: COMPANION_PATH, maxPayload: COMPANION_LIMITS.frameBytes })
-export class CompanionGateway implements OnGatewayDisconnect {
-  private readonly connections = new WeakMap<WebSocket, { sessionId: string; closed: AbortController }>();
-
+@WebSocketGateway({ path: COMPANION_PATH })
+export class CompanionGateway implements OnGatewayConnection, OnGatewayDisconnect {
   constructor(
+    private readonly connections: Connections,
     private readonly sessions: SessionsService,
-    private readonly limits: DailyLimits,
-    @Inject(CHAT_MODEL) private readonly model: ChatModel,
+    private readonly turns: TurnsService,
     @Inject(LOGGER) private readonly logger: Logger,
   ) {}
 
-  @SubscribeMessage('auth')
-  async authenticate(@ConnectedSocket() socket: WebSocket, @MessageBody() frame: unknown) {
-    const token = authFrame.safeParse(frame).data?.token;
-    const caller = token && (await this.sessions.authenticate(token));
-    if (!caller) return socket.close(CLOSE_UNAUTHENTICATED);
-    this.connections.set(socket, { sessionId: caller.sessionId, closed: new AbortController() });
-    send(socket, { type: 'ready' });
-  }
-
-  @SubscribeMessage('user_message')
-  async answer(@ConnectedSocket() socket: WebSocket, @MessageBody() frame: unknown) {
-    const connection = this.connections.get(socket);
-    const caller = connection && (await this.sessions.callerOf(connection.sessionId));
-    if (!caller) return socket.close(CLOSE_UNAUTHENTICATED);
-    const turn = userMessageFrame.safeParse(frame).data;
-    if (!turn) return send(socket, { type: 'error', code: 'invalid' });
-    const { turnId } = turn;
-    if (!(await this.limits.take(MESSAGES, caller))) return send(socket, { type: 'limit', turnId });
-
-    const messages: ModelMessage[] = [
-      { role: 'system', content: SYSTEM_PROMPTS[turn.language] },
-      ...turn.history,
-      { role: 'user', content: turn.text },
-    ];
-    try {
-      for await (const text of this.model.reply(messages, connection.closed.signal)) {
-        send(socket, { type: 'delta', turnId, text });
-      }
-      send(socket, { type: 'done', turnId });
-    } catch (err) {
-      this.logger.error({ err }, 'the model failed');
-      send(socket, { type: 'error', turnId, code: 'unavailable' });
-      await this.limits.giveBack(MESSAGES, caller);
-    }
+  handleConnection(socket: WebSocket) {
+    this.connections.add(socket);
   }
 
   handleDisconnect(socket: WebSocket) {
-    this.connections.get(socket)?.closed.abort();
+    this.connections.remove(socket);
+  }
+
+  @SubscribeMessage(FRAME_EVENT)
+  async receive(@ConnectedSocket() socket: WebSocket, @MessageBody() frame: ReceivedFrame) {
+    const connection = this.connections.of(socket);
+    if (!connection) return;
+    // Nothing may reach Nest's own handler of errors, whose reply repeats the frame.
+    await this.handle(connection, frame).catch((err: unknown) => {
+      this.logger.error({ err }, 'a frame failed');
+      if ('turnId' in frame) connection.send({ type: 'error', code: 'unavailable', turnId: frame.turnId });
+      else connection.close(CLOSE_SERVER_ERROR);
+    });
+  }
+
+  private async handle(connection: Connection, frame: ReceivedFrame) {
+    if (frame.type === 'auth' && !connection.signingIn)
+      return (connection.signingIn = this.signIn(connection, frame.token));
+    await connection.signingIn;
+    if (!connection.member) return connection.close(CLOSE_UNAUTHENTICATED);
+    if (!connection.isOpen) return;
+
+    switch (frame.type) {
+      case 'user_message':
+        return this.answer(connection, connection.member.sessionId, frame);
+      case 'stop':
+        return connection.turns.forEach((turn) => turn.message.turnId === frame.turnId && turn.stop());
+      case 'ping':
+        return connection.send({ type: 'pong' });
+      case 'auth':
+        return connection.send({ type: 'error', code: 'invalid' });
+      case 'invalid':
+        return connection.send({ type: 'error', code: 'invalid', turnId: frame.turnId });
+    }
+  }
+
+  private async signIn(connection: Connection, token: string) {
+    const caller = await this.sessions.authenticate(token);
+    if (!caller) return connection.close(CLOSE_UNAUTHENTICATED);
+    this.connections.admit(connection, caller);
+    connection.send({ type: 'ready' });
+  }
+
+  private async answer(connection: Connection, sessionId: string, message: UserMessageFrame) {
+    const { turnId } = message;
+    const turn = new Turn(message, (progress) => connection.send({ ...progress, turnId }));
+    connection.turns.add(turn);
+    try {
+      const caller = await this.sessions.callerOf(sessionId);
+      if (caller) connection.send({ ...(await this.turns.play(caller, turn)), turnId });
+      else connection.close(CLOSE_UNAUTHENTICATED);
+    } finally {
+      connection.turns.delete(turn);
+    }
   }
 }
