@@ -1,112 +1,105 @@
-import { COMPANION_LIMITS } from '@remanso/core/companion';
-import { countCharacters } from '@remanso/core/text';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
-import { IconButton } from '@/components/button';
-import { Counter, Input } from '@/components/field';
-import { openCrisis } from '@/components/help-now';
-import { FailureNotice, Notice, OfflineNotice } from '@/components/notice';
-import { Pool } from '@/components/pool';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { FailureNotice, Notice } from '@/components/notice';
+import { Pool, type PoolState } from '@/components/pool';
 import { Screen } from '@/components/screen';
-import { EmptyState, Loaded } from '@/components/states';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Loaded } from '@/components/states';
 import { CrisisCard } from '@/features/crisis/crisis-card';
-import { newId } from '@/lib/ids';
-import { useRecordPages, useRecordQuery } from '@/lib/records/use-records';
-import { prepareRiskCheck } from '@/lib/risk';
-import { useIsOnline } from '@/store/connection';
-import { useTurn } from './use-turn';
+import { ClosedNotice } from './chat/closed-notice';
+import { Composer } from './chat/composer';
+import { Opening } from './chat/opening';
+import { SpokenReply } from './chat/spoken-reply';
+import { Thread } from './chat/thread';
+import { TopBar } from './chat/top-bar';
+import { ConsentSheet } from './sheets/consent-sheet';
+import { ConversationsSheet } from './sheets/conversations-sheet';
+import { OptionsSheet } from './sheets/options-sheet';
+import { useChat } from './use-chat';
 
-function Bubble({ text, isMine }: { text: string; isMine?: boolean }) {
-  return (
-    <View
-      className={`max-w-[85%] rounded-control px-4 py-3 ${isMine ? 'self-end bg-bubble' : 'self-start bg-raised-2'}`}
-    >
-      <Text tone={isMine ? 'page' : 'ink'}>{text}</Text>
-    </View>
-  );
+function presenceOf({ turn, draft, hasDraftCard }: ReturnType<typeof useChat>): PoolState {
+  if (hasDraftCard || turn.live?.isAtRisk) return 'holding';
+  if (turn.isRunning) return 'answering';
+  return draft ? 'listening' : 'resting';
 }
 
 export function CompanionScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const [firstId] = useState(newId);
-  const latest = useRecordQuery('conversation', ['latest'], (records) =>
-    records.heads('conversation', { limit: 1 }),
-  );
-  const conversationId = latest.data?.[0]?.id ?? firstId;
-  const pages = useRecordPages('message', conversationId);
-  const [draft, setDraft] = useState('');
-  const { streamed, turn } = useTurn(conversationId, () => setDraft(''));
-  const isTooLong = countCharacters(draft) > COMPANION_LIMITS.message;
-  useEffect(prepareRiskCheck, []);
+  const chat = useChat();
+  const { turn, draft, setDraft, choices, choose, availability, hasDraftCard } = chat;
+  const [sheet, setSheet] = useState<'conversations' | 'options'>();
+  const closeSheet = () => setSheet(undefined);
+  const presence = presenceOf(chat);
 
-  const composer = (
-    <>
-      <OfflineNotice />
-      <FailureNotice error={turn.error} />
-      {turn.data && turn.data !== 'done' && (
-        <Notice message={t(turn.data === 'limit' ? 'companion.limit' : 'companion.failed')} />
-      )}
-      <View className="flex-row items-end gap-2">
-        <Input
-          multiline
-          numberOfLines={1}
-          aria-label={t('companion.placeholder')}
-          placeholder={t('companion.placeholder')}
-          value={draft}
-          onChangeText={setDraft}
-          className="flex-1"
-        />
-        <IconButton
-          look="action"
-          icon="arrow-up"
-          label={t('common.send')}
-          disabled={!draft.trim() || isTooLong || !isOnline || turn.isPending}
-          onPress={() => turn.mutate(draft.trim())}
-        />
+  // The keyboard would push the card's call button out of view.
+  const isAtRisk = turn.live?.isAtRisk;
+  useEffect(() => {
+    if (isAtRisk) Keyboard.dismiss();
+  }, [isAtRisk]);
+
+  const isClosed = availability === 'limit' || availability === 'off';
+  const below =
+    hasDraftCard || isClosed ? (
+      <View className="gap-2 pt-2">
+        {isClosed && <ClosedNotice reason={availability} />}
+        {hasDraftCard && <CrisisCard />}
       </View>
-      {isTooLong && <Counter text={draft} limit={COMPANION_LIMITS.message} />}
+    ) : null;
+
+  const footer = (
+    <>
+      {availability === 'offline' && <Notice icon="cloud-offline-outline" message={t('common.offline')} />}
+      <FailureNotice error={turn.failure} />
+      <Composer
+        draft={draft}
+        onDraft={setDraft}
+        canSend={chat.canSend}
+        onSend={chat.send}
+        onStop={turn.isRunning ? turn.stop : undefined}
+      />
     </>
   );
   return (
     <Screen
       title={t('shell.tabs.companion')}
-      mark={<Pool size={40} state={turn.isPending ? 'answering' : 'resting'} />}
+      mark={<Pool size={40} state={presence} />}
       scrolls={false}
-      footer={composer}
+      footer={footer}
     >
-      <Touchable onPress={openCrisis} className="min-h-11 justify-center rounded-control bg-raised-1 px-3">
-        <Text variant="small" tone="soft" className="text-center">
-          {t('companion.banner')}
-        </Text>
-      </Touchable>
-      <Loaded query={pages}>
-        {(messages) =>
-          messages.length === 0 ? (
-            <EmptyState icon="chatbubble-ellipses-outline" title={t('companion.empty')} />
-          ) : (
-            <FlatList
-              inverted
-              data={messages}
-              contentContainerClassName="gap-3"
-              onEndReached={() => void (pages.hasNextPage && !pages.isFetching && pages.fetchNextPage())}
-              ListHeaderComponent={streamed ? <Bubble text={streamed} /> : null}
-              renderItem={({ item }) => (
-                <View className="gap-3">
-                  <Bubble
-                    isMine={item.fields.role === 'user'}
-                    text={item.state === 'open' ? item.content.text : t(`common.sealed.${item.state}`)}
-                  />
-                  {item.fields.flaggedCrisis && <CrisisCard />}
-                </View>
-              )}
+      <TopBar onConversations={() => setSheet('conversations')} onOptions={() => setSheet('options')} />
+      <Loaded query={chat.conversation}>
+        {(id) =>
+          id ? (
+            <Thread
+              key={id}
+              conversationId={id}
+              live={turn.live}
+              isActive={turn.isRunning || hasDraftCard}
+              below={below}
+              onRetry={chat.retry}
             />
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-end">
+              {below ?? (
+                <Opening presence={presence} onStarter={(text) => setDraft(`${draft} ${text}`.trim())} />
+              )}
+            </ScrollView>
           )
         }
       </Loaded>
+      <SpokenReply text={turn.live?.ending ? turn.live.text : ''} />
+
+      {chat.isAskingConsent && <ConsentSheet onAnswer={chat.answerConsent} />}
+      {sheet === 'options' && choices && (
+        <OptionsSheet choices={choices} onChoose={choose} onClose={closeSheet} />
+      )}
+      {sheet === 'conversations' && (
+        <ConversationsSheet
+          openId={chat.conversation.data}
+          onOpen={(conversationId) => choose({ conversationId })}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }
