@@ -143,6 +143,7 @@ test('deleting erases the words and leaves a marker in the thread', async () => 
   const reply = await reader.answer(story, 'More about that lighthouse.');
   expect((await reader.remove(story)).body).toEqual({ code: 'not_found' });
 
+  await author.block(reply);
   await times(2, () => reader.remove(reply));
   await author.remove(story);
   const marker = { status: 'deleted', body: null, alias: null };

@@ -120,6 +120,7 @@ test('a reader supports, replies after being offline, thinks again, and blocks',
   await button(page, common.send).dblclick();
   await expect(screen(page).getByRole('heading', { name: '1 reply' })).toBeVisible();
   await expect(reply).toHaveValue('');
+  await expect(cardWith(page, 'I am sorry it was so long.')).toBeInViewport();
   await expect(support).toHaveAccessibleName('Support · 1');
 
   await openOptions(card);

@@ -38,9 +38,14 @@ const POST: Columns<CommunityPost> = {
   offersCare: `(${IS_MINE} AND (p.has_worry_notice OR (p.status = 'hidden' AND p.shows_risk)))`,
 };
 
-/** Items as `p`, shaped for one viewer, without those that are hidden from them or that they blocked. */
+/**
+ * Items as `p`, shaped for one viewer, without those that are hidden from them or that they blocked.
+ * A deleted item ignores blocks: its vanishing would tell who wrote it.
+ */
 export const postsFor = (manager: EntityManager, viewerId: string) =>
   manager
     .createQueryBuilder(PostEntity, 'p')
     .select(selectAs(POST))
-    .where(`(p.status <> 'hidden' OR ${IS_MINE}) AND NOT ${isBlocked('p')}`, { viewerId });
+    .where(`(p.status <> 'hidden' OR ${IS_MINE}) AND (p.status = 'deleted' OR NOT ${isBlocked('p')})`, {
+      viewerId,
+    });

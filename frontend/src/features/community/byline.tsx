@@ -33,9 +33,9 @@ interface BylineProps {
 
 export function Byline({ alias, unnamed, details, children }: BylineProps) {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-x-3">
       <AliasMark alias={alias} />
-      <View className="flex-1">
+      <View className="grow basis-[7rem]">
         <Text variant="strong">{alias ?? unnamed}</Text>
         <Text variant="small" tone="muted">
           {details.filter(Boolean).join(' · ')}

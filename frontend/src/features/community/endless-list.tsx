@@ -18,6 +18,7 @@ interface EndlessListProps<Item extends { id: string }> {
   empty: ReactNode;
   /** What else a pull should read again. */
   onRefresh?(): Promise<unknown>;
+  onContentSizeChange?(width: number, height: number): void;
   ref?: Ref<FlatList<Item>>;
 }
 
@@ -28,7 +29,7 @@ export function EndlessList<Item extends { id: string }>({
   header,
   empty,
   onRefresh,
-  ref,
+  ...list
 }: EndlessListProps<Item>) {
   const { t } = useTranslation();
   const pull = useMutation({ mutationFn: () => Promise.all([refresh(), onRefresh?.()]) });
@@ -58,7 +59,7 @@ export function EndlessList<Item extends { id: string }>({
   };
   return (
     <FlatList
-      ref={ref}
+      {...list}
       tabIndex={0}
       data={query.data}
       keyExtractor={(item) => item.id}

@@ -3,7 +3,7 @@ import type { Language } from '@remanso/core/languages';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { Chip, ChipChoice } from '@/components/chip';
 import { Icon } from '@/components/icon';
@@ -20,6 +20,8 @@ import { PostCard } from './post-card';
 import { RulesButton } from './rules';
 import { useFeed } from './use-posts';
 import { useStanding } from './use-standing';
+
+const DESK_WIDTH = 768;
 
 function MyStoriesChip({ count = 0 }: { count?: number }) {
   const { t } = useTranslation();
@@ -44,6 +46,8 @@ export function FeedScreen() {
   const [language = ownLanguage, setLanguage] = useState<Language | null>();
   const feed = useFeed({ topic: topic ?? undefined, language: language ?? undefined });
   const standing = useStanding();
+  // A mouse cannot swipe, so at a desk the topics wrap.
+  const isNarrow = useWindowDimensions().width < DESK_WIDTH;
 
   const header = (
     <>
@@ -93,7 +97,7 @@ export function FeedScreen() {
     <Screen title={t('shell.tabs.community')} scrolls={false}>
       <View className="gap-3 pb-3">
         <ChipChoice
-          scrolls
+          scrolls={isNarrow}
           label={t('community.topic')}
           options={[null, ...TOPICS]}
           labelOf={(option) => (option ? t(`community.topics.${option}`) : t('community.allTopics'))}

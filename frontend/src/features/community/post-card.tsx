@@ -81,7 +81,7 @@ export const PostCard = memo(function PostCard({ post, isPreview, isByStoryAutho
           icon={isMine ? 'trash-outline' : 'ellipsis-horizontal'}
           label={isMine ? t('common.delete') : t('community.post.options', { alias })}
           onPress={() => setIsMenuOpen(true)}
-          className="-mr-2"
+          className="-mr-2 ml-auto"
         />
       </Byline>
       {isPreview ? (

@@ -4,4 +4,5 @@ export { BlockedScreen } from './blocked-screen';
 export { ComposeScreen } from './compose-screen';
 export { FeedScreen } from './feed-screen';
 export { MyStoriesScreen } from './my-stories-screen';
+export { AuthorNotices } from './notices';
 export { ThreadScreen } from './thread-screen';

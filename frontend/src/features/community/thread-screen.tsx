@@ -48,7 +48,7 @@ export function ThreadScreen() {
   const { story: storyQuery, replies } = useThread(id);
   const draft = useDraft<StoryReplyRequest>(`reply.${id}`).data;
   const list = useRef<FlatList<CommunityPost>>(null);
-  const replyToShow = useRef<string>(null);
+  const hasJustReplied = useRef(false);
   const [showsRisk, setShowsRisk] = useState(false);
   const onRisk = useCallback(() => setShowsRisk(true), []);
 
@@ -60,14 +60,13 @@ export function ThreadScreen() {
   const onPosted = (reply: PostedItem) => {
     Keyboard.dismiss();
     if (reply.showsRisk) showCare();
-    else replyToShow.current = reply.id;
+    else hasJustReplied.current = true;
     appendReply(id, reply);
     showToast(t(reply.review ? 'community.thread.held' : 'community.thread.sent'));
   };
-  const onReplyDrawn = (replyId: string) => {
-    if (replyToShow.current !== replyId) return;
-    replyToShow.current = null;
-    list.current?.scrollToEnd();
+  const showOwnReply = (_width: number, height: number) => {
+    if (hasJustReplied.current) list.current?.scrollToOffset({ offset: height });
+    hasJustReplied.current = false;
   };
 
   const takesReplies = !isUnavailable && storyQuery.data?.status === 'visible';
@@ -96,6 +95,7 @@ export function ThreadScreen() {
             <EndlessList
               ref={list}
               source={replies}
+              onContentSizeChange={showOwnReply}
               onRefresh={storyQuery.refetch}
               empty={<NoReplies story={story} />}
               header={
@@ -114,11 +114,7 @@ export function ThreadScreen() {
                 </>
               }
             >
-              {(reply) => (
-                <View onLayout={() => onReplyDrawn(reply.id)}>
-                  <PostCard post={reply} isByStoryAuthor={reply.alias === story.alias} />
-                </View>
-              )}
+              {(reply) => <PostCard post={reply} isByStoryAuthor={reply.alias === story.alias} />}
             </EndlessList>
           )}
         </Loaded>

@@ -32,10 +32,11 @@ function ParentStory({ body }: { body: string | null }) {
 function Actions({ item }: { item: QueuedItem }) {
   const { t } = useTranslation();
   if (item.isMine) return <Notice message={t('moderation.item.mine')} />;
+  const isOnlyWorry = item.status !== 'hidden' && item.reportCount === 0 && !item.isScreened;
   return (
     <View className="flex-row flex-wrap gap-2">
       <VerdictButton item={item} way="hide" />
-      <VerdictButton item={item} way="restore" />
+      <VerdictButton item={item} way="restore" isSuggested={isOnlyWorry} />
       {item.alias !== null && !item.isAliasSuspended && (
         <RulingButton
           look="plain"

@@ -8,7 +8,13 @@ const LABELS = {
   restore: { visible: 'keep', hidden: 'restore', deleted: 'dismiss' },
 } as const;
 
-export function VerdictButton({ item, way }: { item: ModeratedItem; way: keyof typeof LABELS }) {
+interface VerdictButtonProps {
+  item: ModeratedItem;
+  way: keyof typeof LABELS;
+  isSuggested?: boolean;
+}
+
+export function VerdictButton({ item, way, isSuggested }: VerdictButtonProps) {
   const { t } = useTranslation();
   return (
     <RulingButton
@@ -17,7 +23,7 @@ export function VerdictButton({ item, way }: { item: ModeratedItem; way: keyof t
       path={`items/${item.id}/${way}`}
       version={item.version}
       about={item.body}
-      look={way === 'hide' ? 'action' : 'quiet'}
+      look={isSuggested ? 'action' : 'quiet'}
       className="grow"
     />
   );

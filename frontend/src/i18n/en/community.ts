@@ -59,7 +59,7 @@ export const community = {
     title: 'Story',
     noReplies: 'No replies yet. A few kind words can mean a lot.',
     noRepliesMine: 'No replies yet. New ones will show in My stories.',
-    placeholder: 'Write a kind reply',
+    placeholder: 'Reply kindly',
     goneTitle: 'This story isn’t available',
     goneDetail: 'It may be under review, or from an alias you blocked.',
     toFeed: 'Read other stories',

@@ -61,7 +61,7 @@ export const community: Catalogue['community'] = {
     title: 'Historia',
     noReplies: 'Aún no hay respuestas. Unas palabras amables pueden significar mucho.',
     noRepliesMine: 'Aún no hay respuestas. Verás las nuevas en Mis historias.',
-    placeholder: 'Responde con cariño',
+    placeholder: 'Tu respuesta',
     goneTitle: 'Esta historia no está disponible',
     goneDetail: 'Puede estar en revisión o ser de un alias que bloqueaste.',
     toFeed: 'Leer otras historias',

@@ -58,7 +58,7 @@ export const community: Catalogue['community'] = {
     title: '故事',
     noReplies: '还没有回复。几句温暖的话，也能带来很大的力量。',
     noRepliesMine: '还没有回复。有新回复时，会显示在“我的故事”里。',
-    placeholder: '写一句温暖的回复',
+    placeholder: '温柔地回复',
     goneTitle: '暂时看不到这个故事',
     goneDetail: '它可能正在审核中，或来自你屏蔽的化名。',
     toFeed: '看看其他故事',
