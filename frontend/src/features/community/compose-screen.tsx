@@ -120,7 +120,7 @@ export function ComposeScreen() {
         footer={<Button look="quiet" label={t('common.continue')} onPress={() => showStory(postedAtRisk)} />}
       >
         <Notice tone="calm" icon="checkmark-circle-outline" message={t('community.compose.published')} />
-        <CareOffer />
+        <CareOffer isUrgent />
       </Screen>
     );
   }

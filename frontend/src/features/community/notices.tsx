@@ -11,13 +11,13 @@ import { api } from '@/lib/api/client';
 import { ReviewNotice } from './review-notice';
 import { refreshCommunity } from './use-posts';
 
-/** It never says who was worried, or that anyone was. */
-export function CareOffer() {
+/** Gentle unless the member has just written a risk phrase. It never says that anyone was worried. */
+export function CareOffer({ isUrgent }: { isUrgent?: boolean }) {
   const { t } = useTranslation();
   return (
     <>
       <Notice icon="heart-outline" message={t('community.notice.care')} />
-      <CrisisCard quiet />
+      <CrisisCard quiet={!isUrgent} />
     </>
   );
 }

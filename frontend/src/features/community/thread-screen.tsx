@@ -102,7 +102,7 @@ export function ThreadScreen() {
                 <>
                   {offersCare && (
                     <View className="gap-2" onLayout={showCare}>
-                      <CareOffer />
+                      <CareOffer isUrgent={showsRisk} />
                     </View>
                   )}
                   <PostCard post={story} />
