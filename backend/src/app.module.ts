@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccessGuard } from './access/access.guard';
+import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import { CommunityModule } from './community/community.module';
 import { CHAT_MODEL, type ChatModel } from './companion/chat-model';
@@ -11,6 +12,8 @@ import { databaseOptions } from './database/data-source';
 import { LOGGER, type Logger } from './logging/logger';
 import { ModerationModule } from './moderation/moderation.module';
 import { OperationsModule } from './operations/operations.module';
+import { OIDC_PROVIDERS, type OidcProviders } from './providers/oidc-provider';
+import { ProvidersModule } from './providers/providers.module';
 import { RecordsModule } from './records/records.module';
 import { SessionsModule } from './sessions/sessions.module';
 import { SETTINGS, type Settings } from './settings/settings';
@@ -22,16 +25,19 @@ export interface ServerParts {
   settings: Settings;
   logger: Logger;
   model: ChatModel;
+  providers: OidcProviders;
 }
 
 @Module({
   imports: [
+    AccountModule,
     AuthModule,
     CommunityModule,
     CompanionModule,
     ContentModule,
     ModerationModule,
     OperationsModule,
+    ProvidersModule,
     RecordsModule,
     SessionsModule,
     StaffModule,
@@ -40,7 +46,7 @@ export interface ServerParts {
   providers: [{ provide: APP_GUARD, useClass: AccessGuard }],
 })
 export class AppModule {
-  static with({ settings, logger, model }: ServerParts): DynamicModule {
+  static with({ settings, logger, model, providers }: ServerParts): DynamicModule {
     return {
       module: AppModule,
       global: true,
@@ -51,8 +57,9 @@ export class AppModule {
         { provide: SETTINGS, useValue: settings },
         { provide: LOGGER, useValue: logger },
         { provide: CHAT_MODEL, useValue: model },
+        { provide: OIDC_PROVIDERS, useValue: providers },
       ],
-      exports: [SETTINGS, LOGGER, CHAT_MODEL],
+      exports: [SETTINGS, LOGGER, CHAT_MODEL, OIDC_PROVIDERS],
     };
   }
 }

@@ -1,5 +1,6 @@
 import { connectModel } from './companion/openai-compatible-model';
 import { createLogger } from './logging/logger';
+import { connectProviders } from './providers/connect-providers';
 import { createServer } from './server';
 import { runCommand } from './settings/run-command';
 import { readSettings } from './settings/settings';
@@ -7,7 +8,12 @@ import { readSettings } from './settings/settings';
 await runCommand(async () => {
   const settings = readSettings(process.env);
   const logger = createLogger(settings);
-  const app = await createServer({ settings, logger, model: connectModel(process.env) });
+  const app = await createServer({
+    settings,
+    logger,
+    model: connectModel(process.env),
+    providers: connectProviders(process.env),
+  });
   app.enableShutdownHooks();
   await app.listen(settings.PORT, settings.HOST);
   logger.info({ url: await app.getUrl() }, 'listening');

@@ -1,8 +1,8 @@
 import { LoginEntity } from '@remanso/backend/auth/login.entity';
 import type { Role } from '@remanso/core/roles';
-import { sealBytes } from '../../frontend/src/lib/vault/box';
 import { stretchPassword } from '../../frontend/src/lib/vault/password';
 import { newDataKey, Vault } from '../../frontend/src/lib/vault/vault';
+import { wrapRing } from '../../frontend/src/lib/vault/wraps';
 import type { DevServer } from '../server/dev-server';
 import { createMember } from '../server/members';
 import { seedCommunity } from './community';
@@ -15,9 +15,7 @@ export async function createLogin(server: DevServer, login: { email: string; rol
   const { credential, wrappingKey } = await stretchPassword(login.email, TEST_PASSWORD);
   const member = await createMember(server, { ...login, credential });
   const dataKey = newDataKey();
-  await member.post('/keys', {
-    keys: [{ keyId: dataKey.keyId, passwordWrap: sealBytes(dataKey.key, wrappingKey) }],
-  });
+  await member.post('/keys', { credential, keys: wrapRing([dataKey], { wrappingKey }) });
   return { ...member, vault: new Vault([dataKey]) };
 }
 export type DevLogin = Awaited<ReturnType<typeof createLogin>>;

@@ -1,10 +1,12 @@
 import type { ChatModel } from '@remanso/backend/companion/chat-model';
 import { migrate } from '@remanso/backend/database/data-source';
 import { createLogger } from '@remanso/backend/logging/logger';
+import type { OidcProviders } from '@remanso/backend/providers/oidc-provider';
 import { createServer } from '@remanso/backend/server';
 import { readSettings } from '@remanso/backend/settings/settings';
 import { DataSource } from 'typeorm';
 import { createScratchDatabase } from '../database';
+import { startLocalProviders } from './local-providers';
 import { startMailbox, type Mail } from './mailbox';
 import { scriptedModel } from './scripted-model';
 
@@ -21,21 +23,30 @@ export async function startDevServer({ env, model = scriptedModel, onLog, onMail
   const mailbox = await startMailbox(onMail);
   const settings = readSettings({ ...process.env, SMTP_URL: mailbox.smtpUrl, ...env });
   await migrate(settings);
+  // Filled in below: they need the server's address, which is known only once it listens.
+  const providers: OidcProviders = {};
   const app = await createServer({
     settings,
     model,
+    providers,
     logger: createLogger(settings, onLog && { write: onLog }),
   });
   await app.listen(settings.PORT, settings.HOST);
+  const url = await app.getUrl();
+  const local = await startLocalProviders(url);
+  Object.assign(providers, local.providers);
   return {
     app,
-    url: await app.getUrl(),
+    url,
     database: app.get(DataSource),
     settings,
     mailbox,
+    providers,
+    issuers: local.issuers,
     async close() {
       await app.close();
       mailbox.close();
+      local.close();
     },
   };
 }

@@ -54,5 +54,5 @@ export async function startMailbox(onMail?: (mail: Mail) => void) {
 /** The code in the newest mail to an address. */
 export async function readCode(pageUrl: string, to: string) {
   const page = await (await fetch(`${pageUrl}/?${new URLSearchParams({ to })}`)).text();
-  return page.split('\n---\n')[0]?.match(/ (\d{6})\n/)?.[1];
+  return page.split('\n---\n')[0]?.match(/ (\d{6,})\n/)?.[1];
 }

@@ -1,25 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { readCode } from '@remanso/dev/server/mailbox';
 import { expect, test } from 'vitest';
-import { testServer } from './server';
+import { accountsServer, NEW_MEMBER, newEmail, WRONG_CODE } from './accounts';
 
-const server = await testServer();
+const server = await accountsServer();
 const { stranger } = server;
-const details = {
-  credential: 'a'.repeat(64),
-  language: 'es',
-  country: 'CO',
-  timeZone: 'America/Bogota',
-  isAdult: true,
-  consentVersion: 1,
-};
-const wrongCode = { code: 'invalid', fields: { code: 'wrong_code' } };
+const details = { ...NEW_MEMBER, credential: 'a'.repeat(64) };
 
-async function askForCode(email = `${randomUUID()}@remanso.test`) {
-  const { status, body } = await stranger.post('/auth/sign-up/code', { email, language: 'es' });
-  expect(status).toBe(202);
-  return { ...body, code: await readCode(server.mailbox.pageUrl, email) };
-}
+const askForCode = (email = newEmail()) => server.askForCode('sign-up', email);
 const signUp = (challenge) => stranger.post('/auth/sign-up', { ...details, ...challenge });
 
 test('a mailed code makes one account, with an alias', async () => {
@@ -30,7 +16,7 @@ test('a mailed code makes one account, with an alias', async () => {
     country: 'CO',
     role: 'member',
   });
-  expect((await signUp(challenge)).body).toEqual(wrongCode);
+  expect((await signUp(challenge)).body).toEqual(WRONG_CODE);
   expect(
     (await stranger.post('/auth/sign-in', { email: ' LUZ@remanso.test', credential: details.credential }))
       .status,
@@ -41,11 +27,11 @@ test('a code dies after five wrong tries, or ten minutes', async () => {
   const guessed = await askForCode();
   const wrong = guessed.code === '000000' ? '111111' : '000000';
   await Promise.all(Array.from({ length: 5 }, () => signUp({ ...guessed, code: wrong })));
-  expect((await signUp(guessed)).body).toEqual(wrongCode);
+  expect((await signUp(guessed)).body).toEqual(WRONG_CODE);
 
   const old = await askForCode();
   await server.sql(`UPDATE email_codes SET expires_at = expires_at - interval '10 minutes'`);
-  expect((await signUp(old)).body).toEqual(wrongCode);
+  expect((await signUp(old)).body).toEqual(WRONG_CODE);
 });
 
 test('nobody can find out who has an account', async () => {

@@ -8,6 +8,7 @@ import { en } from '../../frontend/src/i18n/en';
 import { es } from '../../frontend/src/i18n/es';
 import { zh } from '../../frontend/src/i18n/zh';
 import { stretchPassword } from '../../frontend/src/lib/vault/password';
+import { fromNewNetwork } from '../support/networks';
 
 export { expect };
 export const WORDS = { en, es, zh };
@@ -67,7 +68,7 @@ export const screen = (page) => page.getByRole('main');
 /** Makes an account through the API, and gives the API as that member sees it. */
 export async function newAccount({ role = 'member', language = 'en', country = 'MX' } = {}) {
   const email = newEmail();
-  const stranger = apiCaller(E2E_API_URL);
+  const stranger = fromNewNetwork(E2E_API_URL);
   const { challengeId } = (await stranger.post('/auth/sign-up/code', { email, language })).body;
   const { credential } = await stretchPassword(email, TEST_PASSWORD);
   const details = {

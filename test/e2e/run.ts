@@ -16,7 +16,7 @@ await runCommand(async () => {
   if (!process.env.E2E_REUSE_BUILD) await expoExport('dev/app', ['--platform', 'web']);
 
   const web = await serveWeb(fromRoot('dev/app/dist'));
-  const server = await startScratchServer({ env: { WEB_ORIGINS: web.url } });
+  const server = await startScratchServer({ env: { WEB_ORIGINS: web.url, TRUSTED_PROXIES: '127.0.0.1' } });
   const log = await listen((_, response) => response.end(server.logs.join('')));
   // Playwright handles Ctrl-C. This process stays to drop the database.
   process.on('SIGINT', () => {});

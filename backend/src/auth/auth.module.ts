@@ -10,6 +10,8 @@ import { AuthService } from './auth.service';
 import { EmailCodeEntity } from './email-code.entity';
 import { EmailCodesService } from './email-codes.service';
 import { LoginEntity } from './login.entity';
+import { NewPasswordService } from './new-password.service';
+import { PasswordsModule } from './passwords.module';
 
 @Module({
   imports: [
@@ -17,10 +19,12 @@ import { LoginEntity } from './login.entity';
     KeysModule,
     LimitsModule,
     MailModule,
+    PasswordsModule,
     ProfilesModule,
     SessionsModule,
   ],
   controllers: [AuthController],
-  providers: [AuthService, EmailCodesService],
+  providers: [AuthService, EmailCodesService, NewPasswordService],
+  exports: [AuthService, NewPasswordService],
 })
 export class AuthModule {}

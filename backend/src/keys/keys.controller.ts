@@ -15,7 +15,7 @@ export class KeysController {
 
   @Post()
   @HttpCode(200)
-  add(@CurrentCaller() caller: Caller, @Body({ schema: keysRequest }) { keys }: KeysRequest) {
-    return this.keys.add(caller.userId, keys);
+  deposit(@CurrentCaller() caller: Caller, @Body({ schema: keysRequest }) request: KeysRequest) {
+    return this.keys.deposit(caller, request);
   }
 }

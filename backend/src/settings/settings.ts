@@ -41,7 +41,7 @@ export const SETTINGS = Symbol('settings');
 /** Something the operator must put right. Entry points print its message, without a stack. */
 export class SetupError extends Error {}
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 export function parseEnvironment<Schema extends z.ZodType>(shape: Schema, env: Environment): z.infer<Schema> {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));

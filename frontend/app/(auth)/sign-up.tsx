@@ -1,3 +1,3 @@
 import { lazyScreen } from '@/components/lazy';
 
-export default lazyScreen(async () => (await import('@/features/account/sign-up-screen')).SignUpScreen);
+export default lazyScreen(async () => (await import('@/features/account/screens')).SignUpScreen);

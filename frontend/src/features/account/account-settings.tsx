@@ -1,5 +1,3 @@
-import { SignOutButton } from './sign-out-button';
+import { lazyPart } from '@/components/lazy';
 
-export function AccountSettings() {
-  return <SignOutButton />;
-}
+export const AccountSettings = lazyPart<object>(async () => (await import('./screens')).AccountSection);

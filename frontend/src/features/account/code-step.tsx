@@ -1,49 +1,54 @@
 import { ACCOUNT_LIMITS } from '@remanso/core/account';
+import type { MailedCode } from '@remanso/core/contracts';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FormField, useContractForm } from '@/components/form';
 import { FailureNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
-import type { PasswordKeys } from '@/lib/vault/password';
 import { INPUT_KINDS } from './input-kinds';
-import { requestSignUpCode, signUp } from './sign-in';
+import { Intro } from './intro';
+import { requestCode, type CodePurpose, type Login } from './sign-in';
 
-export interface PendingSignUp {
-  email: string;
-  country: string;
+/** A password that waits for its address to be proved. */
+export interface PendingLogin extends Login {
   challengeId: string;
-  keys: PasswordKeys;
 }
 
 interface CodeStepProps {
-  pending: PendingSignUp;
-  /** Undefined goes back to the form. */
-  onChange(pending: PendingSignUp | undefined): void;
+  purpose: CodePurpose;
+  pending: PendingLogin;
+  onCode(code: MailedCode): Promise<unknown>;
+  onBack(): void;
 }
 
-export function CodeStep({ pending, onChange }: CodeStepProps) {
+export function CodeStep({ purpose, pending, onCode, onBack }: CodeStepProps) {
   const { t } = useTranslation();
-  const { email, country, challengeId, keys } = pending;
-  const { control, submit, isBusy, failure } = useContractForm({
+  const { email } = pending;
+  const [challengeId, setChallengeId] = useState(pending.challengeId);
+  const { control, submit, reset, isBusy, failure } = useContractForm({
     contract: (contracts) => contracts.codeForm,
     initial: { code: '' },
-    onSubmit: ({ code }) => signUp({ challengeId, code, country }, keys),
+    onSubmit: ({ code }) => onCode({ challengeId, code }),
   });
   const resend = useMutation({
-    mutationFn: () => requestSignUpCode(email),
+    mutationFn: () => requestCode(purpose, email),
     onSuccess(challenge) {
-      onChange({ ...pending, ...challenge });
+      setChallengeId(challenge.challengeId);
+      reset();
       showToast(t('account.code.resent'));
     },
   });
 
   return (
-    <Screen title={t('account.code.title')} onBack={() => onChange(undefined)}>
-      <Text tone="soft">{t('account.code.sentTo', { email, minutes: ACCOUNT_LIMITS.codeMinutes })}</Text>
+    <Screen title={t('account.code.title')} onBack={onBack}>
+      <Intro
+        icon="mail-unread-outline"
+        text={t('account.code.sentTo', { email, minutes: ACCOUNT_LIMITS.codeMinutes })}
+      />
       <Card className="gap-4">
         <FormField
           control={control}
@@ -54,7 +59,7 @@ export function CodeStep({ pending, onChange }: CodeStepProps) {
           {...INPUT_KINDS.code}
         />
         <FailureNotice error={failure ?? resend.error} />
-        <Button label={t('account.code.confirm')} isBusy={isBusy} onPress={submit} />
+        <Button label={t('account.confirm')} isBusy={isBusy} onPress={submit} />
       </Card>
       <Button
         look="plain"

@@ -8,4 +8,5 @@ export const INPUT_KINDS = {
   password: { ...verbatim, secureTextEntry: true, autoComplete: 'current-password' },
   newPassword: { ...verbatim, secureTextEntry: true, autoComplete: 'new-password' },
   code: { ...verbatim, inputMode: 'numeric', autoComplete: 'one-time-code' },
+  capitals: { autoCapitalize: 'characters', autoCorrect: false, spellCheck: false, autoComplete: 'off' },
 } satisfies Record<string, TextInputProps>;

@@ -1,31 +1,50 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { FailureNotice } from '@/components/notice';
+import { FailureNotice, Notice } from '@/components/notice';
 import { ConfirmSheet } from '@/components/sheet';
-import { api } from '@/lib/api/client';
-import { clearDevice } from '@/lib/session/lifecycle';
-import { currentMember } from '@/store/session';
+import { Checkbox } from '@/components/toggles';
+import { RecoveryCodePanel } from './recovery-code-panel';
+import { signOut, weighSignOut, type Stakes } from './sign-out';
 
-/** Tries to send the outbox, and resolves with how many changes would be lost. */
-async function sendOutbox() {
-  const { sync, records } = currentMember();
-  await sync.now();
-  return records.read(async ({ outbox, parked }) => (await outbox.count()) + (await parked.count()));
-}
-
-async function signOut() {
-  const { userId } = currentMember();
-  // Offline, the server's side of the session simply expires.
-  await api.post('/auth/sign-out').catch(() => undefined);
-  await clearDevice(userId);
+function SignOutSheet({ unsent, wayBack, unsavedKey, onClose }: Stakes & { onClose(): void }) {
+  const { t } = useTranslation();
+  const [hasSaved, setHasSaved] = useState(false);
+  const leave = useMutation({ mutationFn: () => signOut(hasSaved ? unsavedKey : undefined) });
+  const losesKey = wayBack === 'none' || (wayBack === 'code' && unsavedKey !== undefined && !hasSaved);
+  const loses = losesKey || unsent > 0;
+  return (
+    <ConfirmSheet
+      title={t('account.signOut.title')}
+      message={t(`account.signOut.wayBack.${wayBack}`)}
+      confirmLabel={t(loses ? 'account.signOut.anyway' : 'account.signOut.action')}
+      deletes={loses}
+      isBusy={leave.isPending}
+      onConfirm={() => leave.mutate()}
+      onClose={onClose}
+    >
+      {unsent > 0 && (
+        <Notice
+          tone="caution"
+          icon="warning-outline"
+          message={t('account.signOut.unsent', { count: unsent })}
+        />
+      )}
+      {unsavedKey && (
+        <>
+          <RecoveryCodePanel dataKey={unsavedKey} />
+          <Checkbox label={t('recovery.saved')} isOn={hasSaved} onChange={setHasSaved} />
+        </>
+      )}
+      <FailureNotice error={leave.error} />
+    </ConfirmSheet>
+  );
 }
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  const check = useMutation({ mutationFn: sendOutbox });
-  const leave = useMutation({ mutationFn: signOut });
-  const unsent = check.data ?? 0;
+  const check = useMutation({ mutationFn: weighSignOut });
   return (
     <>
       <FailureNotice error={check.error} />
@@ -36,19 +55,7 @@ export function SignOutButton() {
         isBusy={check.isPending}
         onPress={() => check.mutate()}
       />
-      {check.isSuccess && (
-        <ConfirmSheet
-          title={t('account.signOut.title')}
-          message={unsent > 0 ? t('account.signOut.unsent', { count: unsent }) : t('account.signOut.allSent')}
-          confirmLabel={t(unsent > 0 ? 'account.signOut.anyway' : 'account.signOut.action')}
-          deletes={unsent > 0}
-          isBusy={leave.isPending}
-          onConfirm={() => leave.mutate()}
-          onClose={check.reset}
-        >
-          <FailureNotice error={leave.error} />
-        </ConfirmSheet>
-      )}
+      {check.data && <SignOutSheet {...check.data} onClose={check.reset} />}
     </>
   );
 }

@@ -28,9 +28,6 @@ const sendWith = <Body>(token: string, request: AxiosRequestConfig) =>
 /** Calls that need no session. */
 export const publicApi = clientOver(exchange);
 
-/** Calls with a token that is not stored yet, in the middle of signing in. */
-export const apiWithToken = (accessToken: string) => clientOver((request) => sendWith(accessToken, request));
-
 /** Calls as one member. A 401 gets one refresh and one more try. */
 export const apiFor = (userId: string) =>
   clientOver(async <Body>(request: AxiosRequestConfig) => {

@@ -17,3 +17,26 @@ export const storedRing = (userId: string) => keySlot(`ring.${userId}`);
 
 /** The one key that seals this device's cache, and exists nowhere else. */
 export const storedDeviceKey = (userId: string) => keySlot(`device-key.${userId}`);
+
+/** How the member would get this device's keys back, as last heard from the server. */
+export interface KeyStatus {
+  /** The keys whose recovery code the member has saved, here or elsewhere. */
+  savedIds: string[];
+  /** False while this device holds the only copy of some key. */
+  isOnServer: boolean;
+  opensWithPassword: boolean;
+  /** Whether the account has keys that this device cannot open. */
+  hasLockedKeys: boolean;
+}
+
+const UNHEARD: KeyStatus = {
+  savedIds: [],
+  isOnServer: false,
+  opensWithPassword: false,
+  hasLockedKeys: false,
+};
+
+export function storedKeyStatus(userId: string) {
+  const slot = secretSlot<KeyStatus>(`key-status.${userId}`);
+  return { ...slot, read: async () => (await slot.read()) ?? UNHEARD };
+}
