@@ -15,7 +15,10 @@ export function HotlineCard({ line, inWriting }: { line: Hotline; inWriting: Hot
   const wordsFor = useLineWords();
   const factsOf = (some: Hotline) => {
     const { hours, region, languages } = wordsFor(some);
-    return joinFacts(some.isEmergency ? t('crisis.inDanger') : null, hours, region, languages);
+    // No language stands beside an emergency number: nobody in danger should think it is not for them.
+    return some.isEmergency
+      ? joinFacts(t('crisis.inDanger'), hours, region)
+      : joinFacts(hours, region, languages);
   };
   const { name, action, menu } = wordsFor(line);
   const facts = factsOf(line);

@@ -60,7 +60,11 @@ export function StepCard({ step, lines }: { step: PlanStep; lines: PlanLine[] })
           {t('safetyPlan.youCouldSay', { opening })}
         </Text>
       ) : null}
-      {step === 'professionals' && <FirstLines look="red" />}
+      {step === 'professionals' && (
+        <View className="border-t border-line-card pt-3">
+          <FirstLines look="red" />
+        </View>
+      )}
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export const exercises: Catalogue['exercises'] = {
   again: 'Otra vez',
   phaseLength: '{{phase}} {{seconds}} s',
   easyBreath: 'No lo fuerces. Si te mareas, vuelve a tu respiración de siempre.',
-  easySteps: 'Salta lo que no te haga bien y detente cuando quieras.',
+  easySteps: 'Omite lo que no te haga bien y detente cuando quieras.',
   player: {
     phases: {
       settle: 'Acomódate',

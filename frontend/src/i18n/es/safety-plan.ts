@@ -7,7 +7,7 @@ export const safetyPlan: Catalogue['safetyPlan'] = {
   empty: {
     title: 'Un plan para los momentos más difíciles',
     detail:
-      'Cuando el dolor no deja pensar, ayuda tener escrito el siguiente paso. Son seis pasos cortos y tus razones para vivir. Salta lo que quieras: una sola línea ya ayuda.',
+      'Cuando el dolor no deja pensar, ayuda tener escrito el siguiente paso. Son seis pasos cortos y tus razones para vivir. Omite lo que quieras: una sola línea ya ayuda.',
   },
   start: 'Empezar mi plan',
   howToUse: 'Si un paso no alcanza, sigue con el próximo. Puedes buscar a una persona en cualquier momento.',
@@ -117,7 +117,7 @@ export const safetyPlan: Catalogue['safetyPlan'] = {
     },
     reasons: {
       title: 'Mis razones para vivir',
-      question: '¿Por qué vale la pena quedarte?',
+      question: '¿Qué hace que valga la pena seguir aquí?',
       hint: 'Grande o pequeño, todo cuenta. Si hoy no se te ocurre nada, puedes volver después.',
       field: 'Con tus palabras',
       ideas: {

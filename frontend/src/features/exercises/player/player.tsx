@@ -1,7 +1,7 @@
 import { inLanguage } from '@remanso/core/languages';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { PoolAt, PoolLight } from '@/components/pool';
 import { ProgressBar } from '@/components/progress-bar';
@@ -11,6 +11,7 @@ import { FallbackLabel } from '@/components/translated';
 import { useLanguage } from '@/store/settings';
 import { Controls } from './controls';
 import { Guidance } from './guidance';
+import { SpareRoom } from './spare-room';
 import { beatAt, fullnessAt, timelineOf, type Script } from './timeline';
 import { usePlayhead } from './use-playhead';
 
@@ -29,7 +30,6 @@ interface PlayerProps extends Pick<ScreenProps, 'title' | 'help'> {
 export function Player({ script, isInFront = true, onFinish, ...frame }: PlayerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { height, fontScale } = useWindowDimensions();
   const { beats, totalMs, parts } = useMemo(() => timelineOf(script), [script]);
   const { atMs, fromMs, playedMs, isPlaying, pause, resume, moveTo } = usePlayhead(isInFront);
   const beat = beatAt(beats, atMs);
@@ -45,7 +45,10 @@ export function Player({ script, isInFront = true, onFinish, ...frame }: PlayerP
   const { text, isFallback } = isBreath
     ? { text: t(`exercises.player.phases.${cue}`), isFallback: false }
     : inLanguage(cue, language);
-  const poolSize = Math.min(300, (height * 0.42) / fontScale);
+  const swell = {
+    scale: EMPTY_SCALE + (1 - EMPTY_SCALE) * fullnessAt(beat, isPlaying ? endMs : atMs),
+    durationMs: isPlaying ? endMs - Math.max(startMs, fromMs) : COME_TO_REST_MS,
+  };
 
   return (
     <Screen
@@ -70,16 +73,11 @@ export function Player({ script, isInFront = true, onFinish, ...frame }: PlayerP
         {t(isBreath ? 'exercises.player.round' : 'exercises.player.step', { part, parts })}
       </Text>
       <View className="grow items-center justify-center gap-2">
-        {isBreath ? (
-          <PoolAt
-            hue="teal"
-            size={poolSize}
-            scale={EMPTY_SCALE + (1 - EMPTY_SCALE) * fullnessAt(beat, isPlaying ? endMs : atMs)}
-            durationMs={isPlaying ? endMs - Math.max(startMs, fromMs) : COME_TO_REST_MS}
-          />
-        ) : (
-          <PoolLight hue="teal" size={poolSize / 2} />
-        )}
+        <SpareRoom most={isBreath ? 300 : 150}>
+          {(size) =>
+            isBreath ? <PoolAt hue="teal" size={size} {...swell} /> : <PoolLight hue="teal" size={size} />
+          }
+        </SpareRoom>
         <Text
           aria-live="polite"
           variant={isBreath ? 'display' : 'title'}
