@@ -37,5 +37,6 @@ export const THERAPIST_LIMITS = {
   countries: 30,
   fee: 100_000_000,
   link: 300,
+  phone: 40,
   pageSize: 20,
 } as const;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { HOTLINE_LIMITS as LIMITS } from '../hotline-upkeep';
-import { HOTLINE_CHANNELS } from '../hotlines';
+import { dialableNumber, HOTLINE_CHANNELS } from '../hotlines';
 import { wholeNumber } from './content-fields';
 import { calendarDate, contentId, country, text, translatable } from './fields';
 
@@ -13,7 +13,7 @@ const line = z.object({
   /** The number as it is dialled: a string, since it can start with 0. International digits for WhatsApp. */
   dial: z
     .string('required')
-    .trim()
+    .overwrite((typed) => dialableNumber(typed) ?? typed)
     .regex(/^[+*#]?\d{2,15}$/, 'invalid'),
   channel: z.enum(HOTLINE_CHANNELS),
   menuOption: text(1, LIMITS.menuOption).nullable(),
@@ -30,7 +30,7 @@ const line = z.object({
   confirmedOn: calendarDate.refine((day) => day >= '2000', 'invalid').nullable(),
 });
 
-const significantDigits = (number: string) => number.replace(/\D/g, '').replace(/^0+/, '');
+const significantDigits = (number: string) => number.normalize('NFKC').replace(/\D/g, '').replace(/^0+/, '');
 
 /** Editing only one of the two numbers would show members one line and ring another. */
 export const hotline = line.refine(({ phone, dial }) => dial.endsWith(significantDigits(phone)), {

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { dialableNumber } from '../hotlines';
 import {
   MEETING_WAYS,
   MODALITIES,
@@ -17,10 +18,10 @@ const httpsLink = text(1, LIMITS.link)
   .overwrite((link) => link.replace(/^https/i, 'https'));
 
 /** With its country code, since members call from other countries too. */
-const phoneNumber = z
-  .string()
-  .trim()
-  .regex(/^\+[1-9]([ ().-]{0,2}\d){6,14}$/, 'phone_number');
+const phoneNumber = text(1, LIMITS.phone).refine(
+  (typed) => /^\+[1-9]\d{6}/.test(dialableNumber(typed) ?? ''),
+  'phone_number',
+);
 
 const fee = z.number('amount').min(0, 'amount').max(LIMITS.fee, 'amount').multipleOf(0.01, 'amount');
 

@@ -1,12 +1,12 @@
 import type { Therapist } from '@remanso/core/contracts';
+import { dialableNumber } from '@remanso/core/hotlines';
 import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
-import { showToast } from '@/components/toast';
+import { useDial } from '@/features/crisis/use-dial';
 import { services } from '@/lib/services';
 
 export const contactsOf = ({ phone, messagingUrl, contactUrl }: Therapist) =>
@@ -19,27 +19,18 @@ export const contactsOf = ({ phone, messagingUrl, contactUrl }: Therapist) =>
   ).flatMap(({ address, ...contact }) => (address ? [{ ...contact, address }] : []));
 type Contact = ReturnType<typeof contactsOf>[number];
 
-const linkTo = ({ way, address }: Contact) =>
-  way === 'call' ? `tel:+${address.replace(/\D/g, '')}` : address;
-
 export function ContactButtons({ therapist }: { therapist: Therapist }) {
   const { t } = useTranslation();
-  const open = useMutation({ mutationFn: (contact: Contact) => services().openLink(linkTo(contact)) });
-  const copy = async (address: string) => {
-    if (await setStringAsync(address)) showToast(t('common.copied'));
-  };
+  const { dial, fallback } = useDial();
+  const link = useMutation({ mutationFn: (address: string) => services().openLink(address) });
+  const open = ({ way, address }: Contact) =>
+    way === 'call'
+      ? dial({ channel: 'call', phone: address, dial: dialableNumber(address) ?? address })
+      : link.mutate(address);
   return (
     <>
-      {open.isError && (
-        <Notice message={t('therapists.contact.failed', { address: open.variables.address })}>
-          <Button
-            look="quiet"
-            icon="copy-outline"
-            label={t('common.copy')}
-            onPress={() => void copy(open.variables.address)}
-          />
-        </Notice>
-      )}
+      {fallback}
+      {link.isError && <Notice message={t('therapists.contact.failed', { address: link.variables })} />}
       <Text variant="eyebrow">{t('therapists.contact.title')}</Text>
       <View className="flex-row flex-wrap gap-2">
         {contactsOf(therapist).map((contact, index) => (
@@ -47,7 +38,7 @@ export function ContactButtons({ therapist }: { therapist: Therapist }) {
             key={contact.way}
             look={index === 0 ? 'action' : 'quiet'}
             label={t(`therapists.contact.${contact.way}`)}
-            onPress={() => open.mutate(contact)}
+            onPress={() => open(contact)}
             className="grow"
           />
         ))}

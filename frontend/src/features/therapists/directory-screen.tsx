@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { HelpNow } from '@/components/help-now';
+import { pagingProps } from '@/components/paging';
 import { Screen } from '@/components/screen';
-import { EmptyState, FailureState, Loaded, Loading } from '@/components/states';
+import { EmptyState, Loaded } from '@/components/states';
 import { Text } from '@/components/text';
 import { useProfile } from '@/store/session';
 import { FilterBar } from './filter-bar';
@@ -45,7 +46,6 @@ export function DirectoryScreen() {
   const [filters, setFilters] = useState<Filters>({ country, language });
   const change = (changes: Filters) => setFilters({ ...filters, ...changes });
   const directory = useDirectory(filters);
-  const loadMore = () => void (directory.hasNextPage && directory.fetchNextPage({ cancelRefetch: false }));
 
   return (
     <Screen title={t('therapists.title')} scrolls={false}>
@@ -54,7 +54,7 @@ export function DirectoryScreen() {
         keyExtractor={(therapist) => therapist.id}
         renderItem={({ item }) => <TherapistCard therapist={item} />}
         contentContainerClassName="grow gap-3 pb-6"
-        onEndReached={loadMore}
+        {...pagingProps(directory)}
         ListHeaderComponent={
           <View className="gap-3">
             <FilterBar filters={filters} onChange={change} />
@@ -65,13 +65,6 @@ export function DirectoryScreen() {
         }
         ListEmptyComponent={
           <Loaded query={directory}>{() => <NobodyFound filters={filters} onChange={change} />}</Loaded>
-        }
-        ListFooterComponent={
-          directory.isFetchingNextPage ? (
-            <Loading />
-          ) : directory.isFetchNextPageError ? (
-            <FailureState error={directory.error} onRetry={loadMore} />
-          ) : null
         }
       />
     </Screen>

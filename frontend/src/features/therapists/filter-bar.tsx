@@ -73,7 +73,7 @@ export function FilterBar({ filters, onChange }: { filters: Filters; onChange(ch
       <Filter
         name="language"
         options={SPOKEN_LANGUAGES}
-        labelOf={(language) => t(`therapists.languages.${language}`)}
+        labelOf={(language) => t(`crisis.languages.${language}`)}
         value={filters.language}
         onChange={(language) => onChange({ language })}
       />

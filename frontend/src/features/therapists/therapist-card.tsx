@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { FallbackLabel, useReadContent } from '@/components/translated';
-import { feesOf, languagesOf } from './wording';
+import { languagesOf, useFees } from './wording';
 
 export const MODALITY_ICONS = {
   online: 'videocam-outline',
@@ -67,7 +67,7 @@ export function TherapistCard({ therapist }: { therapist: Therapist }) {
       <View className="gap-1">
         <Fact icon="chatbubbles-outline" value={languagesOf(t, therapist)} />
         <Fact icon={MODALITY_ICONS[modality]} value={t(`therapists.modalities.${modality}`)} />
-        <Fact icon="wallet-outline" value={feesOf(t, therapist)} />
+        <Fact icon="wallet-outline" value={useFees(therapist)} />
       </View>
     </Touchable>
   );

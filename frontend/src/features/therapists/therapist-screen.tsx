@@ -17,7 +17,7 @@ import { useLanguage } from '@/store/settings';
 import { ContactButtons, contactsOf } from './contact-buttons';
 import { Fact, MODALITY_ICONS, Nameplate } from './therapist-card';
 import { useTherapist } from './use-directory';
-import { feesOf, languagesOf } from './wording';
+import { languagesOf, useFees } from './wording';
 
 function Listing({ therapist }: { therapist: ListedTherapist }) {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ function Listing({ therapist }: { therapist: ListedTherapist }) {
           ))}
         </View>
         <Card className="gap-3">
-          <Fact icon="wallet-outline" label={t('therapists.fees')} value={feesOf(t, therapist)} />
+          <Fact icon="wallet-outline" label={t('therapists.fees')} value={useFees(therapist)} />
           <Fact
             icon={MODALITY_ICONS[modality]}
             label={t('therapists.filters.modality.label')}

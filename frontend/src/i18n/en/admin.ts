@@ -104,6 +104,7 @@ export const admin = {
     questions: 'Reflection questions',
     language: 'Language',
     tone: 'Tone',
+    verified: 'Verified',
     alias: 'Alias',
     role: 'Role',
   },
@@ -134,6 +135,7 @@ export const admin = {
   addCountry: 'Add a country',
   saved: 'Saved',
   hasProblems: 'Check the marked fields.',
+  needsFixing: 'Needs fixing',
   remove: {
     action: 'Remove',
     title: 'Remove this?',

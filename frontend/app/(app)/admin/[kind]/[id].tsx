@@ -1,0 +1,3 @@
+import { lazyScreen } from '@/components/lazy';
+
+export default lazyScreen(async () => (await import('@/features/admin/screens')).EditorScreen);
