@@ -11,9 +11,9 @@ const WRITER = '5eed00000000';
 /** How each of the thirteen weeks went: steady, a hard stretch at work, and a slow way back. */
 const WEEKS = [3.4, 3.6, 3.2, 2.8, 2.2, 1.9, 2.4, 2.9, 3.3, 3.1, 3.7, 3.5, 3.3];
 /** Mondays weigh, and Saturdays lift. */
-const WEEKDAYS = [-0.7, -0.3, 0, 0, 0.4, 0.9, 0.3];
+const WEEKDAYS = [-0.5, -0.2, 0, 0, 0.3, 0.7, 0.2];
 /** The rest is chance. Eleven steps, so that it never lines up with the week. */
-const CHANCE = [0.3, -0.8, 0.7, 0, -0.4, 1, -1.1, 0.2, 0.6, -0.2, -0.5];
+const CHANCE = [0.3, 0.7, 0.2, -0.4, -0.9, -0.6, 0.1, 0.8, 0.4, -0.2, -0.5];
 
 const MOMENTS: Record<MoodScore, [tags: Tag[], note: string][]> = {
   1: [

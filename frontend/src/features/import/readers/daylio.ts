@@ -47,7 +47,7 @@ function readRow(cell: (column: Column) => string, order: DateOrder): ImportedEn
   if (!localDate) return 'date';
   const localTime = readTime(cell('time'));
   if (!localTime) return 'time';
-  const moodName = cell('mood').normalize('NFC').toLowerCase();
+  const moodName = cell('mood').normalize('NFKC').toLowerCase();
   if (!moodName) return 'mood';
 
   const activities = cell('activities')

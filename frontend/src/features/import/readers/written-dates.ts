@@ -1,7 +1,11 @@
-import { isCalendarDay } from '@remanso/core/journal/calendar';
+import { isCalendarDay, shiftDay } from '@remanso/core/journal/calendar';
 import { FileRefusal } from './reading';
 
-const NUMERIC_DATE = /^(\d{4}|\d\d?)[-/.年] ?(\d\d?)[-/.月] ?(\d{4}|\d\d?)[日.]?(?:$|[ T])/;
+const NUMERIC_DATE = /^(\d{4}|\d\d?)[-/.年] ?(\d\d?)[-/.月] ?(\d{4}|\d\d?)[日.]?(?:$|[ t])/i;
+const NAMED_MONTH_DATE = /^(\d\d?)?\W*([a-z]{3})[a-z]*\W*(\d\d?)?\W+(\d{4}|\d\d)$/;
+const MONTHS = 'jan ene,feb,mar,apr abr,may,jun,jul,aug ago,sep,oct,nov,dec dic'.split(',');
+/** A date cell that has lost its format is saved as the number of days since this one. */
+const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const TIME = /^(\D*)(\d\d?)(?:[:.h](\d\d)(?::\d\d)?)?(\D*)$/;
 const BEFORE_NOON = /^(am|上午|早上|清晨|凌晨)$/;
 const AFTER_NOON = /^(pm|下午|傍晚|晚上)$/;
@@ -15,10 +19,20 @@ function fullYear(year: string) {
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
+function yearMonthDay(text: string, order: DateOrder) {
+  const [, dayBefore, month, dayAfter, year] = NAMED_MONTH_DATE.exec(text.replace(/ de /g, ' ')) ?? [];
+  if (month)
+    return [year, String(MONTHS.findIndex((names) => names.includes(month)) + 1), dayBefore ?? dayAfter];
+  const [, a, b, c] = NUMERIC_DATE.exec(text) ?? [];
+  if (a?.length === 4) return [a, b, c];
+  return order === 'dayFirst' ? [c, b, a] : [c, a, b];
+}
+
 /** A date as Daylio or a spreadsheet writes it, as `yyyy-MM-dd`. Null if there is no such day. */
 export function readDate(written: string, order: DateOrder) {
-  const [, a = '', b = '', c = ''] = NUMERIC_DATE.exec(written.normalize('NFKC')) ?? [];
-  const [year, month, day] = a.length === 4 ? [a, b, c] : order === 'dayFirst' ? [c, b, a] : [c, a, b];
+  const text = written.normalize('NFKC').toLowerCase();
+  if (/^\d{5}$/.test(text)) return shiftDay(SPREADSHEET_DAY_ZERO, Number(text));
+  const [year = '', month = '', day = ''] = yearMonthDay(text, order);
   const date = `${fullYear(year)}-${twoDigits(month)}-${twoDigits(day)}`;
   return isCalendarDay(date) ? date : null;
 }

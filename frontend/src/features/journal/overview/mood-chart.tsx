@@ -14,9 +14,10 @@ import { DayTarget } from './day-target';
 const MoodLine = lazyQuietly(async () => (await import('./mood-line')).MoodLine);
 
 const STEP_HEIGHT = 28;
-/** The room that the chart library leaves above its top rule. The same is left below. */
+/** Room above 5 and below 1, so that a point on either is whole. */
 const MARGIN = 10;
-const PLOT_HEIGHT = STEP_HEIGHT * (MOOD_SCORES.length - 1);
+const riseOf = (score: number) => MARGIN + (score - 1) * STEP_HEIGHT;
+const HEIGHT = riseOf(5) + MARGIN;
 
 /** Axis labels belong to the drawing, so they keep their size. The same facts are given in words. */
 function AxisLabel({ children, color = colors.ink.muted }: { children: string | number; color?: string }) {
@@ -24,6 +25,19 @@ function AxisLabel({ children, color = colors.ink.muted }: { children: string | 
     <Text variant="tiny" allowFontScaling={false} style={{ color, fontSize: 12, lineHeight: 2 * MARGIN }}>
       {children}
     </Text>
+  );
+}
+
+function Scale() {
+  return (
+    <View aria-hidden className="absolute inset-0 flex-col-reverse justify-between">
+      {MOOD_SCORES.map((score) => (
+        <View key={score} className="justify-center">
+          <AxisLabel color={colors.mood[score]}>{score}</AxisLabel>
+          <View className="absolute left-5 right-0 border-t border-raised-3" />
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -50,7 +64,7 @@ export function MoodChart({ days, tallies }: { days: string[]; tallies: Map<stri
   const [width, setWidth] = useState(0);
   const points = days.map((day) => {
     const mean = tallies.get(day)?.mean;
-    return mean ? { mean, color: colors.mood[nearestScore(mean)] } : undefined;
+    return mean ? { rise: riseOf(mean), color: colors.mood[nearestScore(mean)] } : undefined;
   });
   const drawn = days.flatMap((day, index) => {
     const tally = tallies.get(day);
@@ -59,21 +73,15 @@ export function MoodChart({ days, tallies }: { days: string[]; tallies: Map<stri
 
   return (
     <Card className="py-3">
-      <View className="flex-row" style={{ height: PLOT_HEIGHT + 2 * MARGIN }}>
-        <View aria-hidden className="w-5 flex-col-reverse justify-between">
-          {MOOD_SCORES.map((score) => (
-            <AxisLabel key={score} color={colors.mood[score]}>
-              {score}
-            </AxisLabel>
-          ))}
-        </View>
+      <View className="flex-row" style={{ height: HEIGHT }}>
+        <Scale />
         <View
-          className="flex-1"
+          className="ml-5 flex-1"
           // A screen behind another measures zero in a browser.
           onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         >
           <View aria-hidden testID="mood-line" className="pointer-events-none z-0 flex-1 overflow-hidden">
-            {width > 0 && <MoodLine key={days.length} points={points} width={width} height={PLOT_HEIGHT} />}
+            {width > 0 && <MoodLine key={days.length} points={points} width={width} height={HEIGHT} />}
           </View>
           <DayTarget title={t('journal.chart.title', { days: days.length })} days={drawn} />
         </View>

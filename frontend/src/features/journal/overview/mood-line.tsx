@@ -2,8 +2,8 @@ import { LineChart } from 'react-native-gifted-charts';
 import { colors } from '@/design-system/tokens';
 
 interface MoodLineProps {
-  /** One per day. A day without entries is undefined, and leaves a gap. */
-  points: ({ mean: number; color: string } | undefined)[];
+  /** One per day, with its height in pixels. A day without entries is undefined, and leaves a gap. */
+  points: ({ rise: number; color: string } | undefined)[];
   width: number;
   height: number;
 }
@@ -13,10 +13,8 @@ export function MoodLine({ points, width, height }: MoodLineProps) {
   const dayWidth = width / points.length;
   return (
     <LineChart
-      // The library's scale starts at 0, and ours at 1.
-      data={points.map((point) => (point ? { value: point.mean - 1, dataPointColor: point.color } : {}))}
-      maxValue={4}
-      noOfSections={4}
+      data={points.map((point) => (point ? { value: point.rise, dataPointColor: point.color } : {}))}
+      maxValue={height}
       interpolateMissingValues={false}
       width={width}
       height={height}
@@ -27,10 +25,8 @@ export function MoodLine({ points, width, height }: MoodLineProps) {
       color={colors.accent}
       thickness={dayWidth < 6 ? 1 : 2}
       dataPointsRadius={Math.max(2, Math.min(5, dayWidth * 0.4))}
-      rulesType="solid"
-      rulesColor={colors.raised[3]}
-      xAxisColor={colors.raised[3]}
-      hideYAxisText
+      hideAxesAndRules
+      yAxisExtraHeight={0}
       yAxisLabelWidth={0}
       yAxisThickness={0}
     />
