@@ -50,7 +50,7 @@ test('sockets close when their session or account ends on another server', async
     [leaving, deleted, staying].map(({ connect }) => connect(second.url)),
   );
 
-  await leaving.member.post('/auth/sign-out', {});
+  await server.sql('UPDATE sessions SET is_ended = true WHERE user_id = $1', [leaving.member.id]);
   await server.sql('DELETE FROM profiles WHERE id = $1', [deleted.member.id]);
   for (const chat of [left, gone]) expect((await chat.closed()).code).toBe(CLOSE_UNAUTHENTICATED);
   expect((await kept.say('Hi')).ending.type).toBe('done');

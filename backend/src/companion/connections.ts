@@ -77,7 +77,8 @@ export class Connections implements OnModuleInit, OnModuleDestroy {
     const sessionIds = connections.flatMap(({ member }) => member?.sessionId ?? []);
     if (sessionIds.length === 0) return;
     const rows = await this.database.query<{ id: string }[]>(
-      'SELECT id FROM unnest($1::uuid[]) AS held (id) WHERE NOT EXISTS (SELECT FROM sessions WHERE id = held.id)',
+      `SELECT id FROM unnest($1::uuid[]) AS held (id)
+       WHERE NOT EXISTS (SELECT FROM sessions WHERE id = held.id AND NOT is_ended)`,
       [sessionIds],
     );
     const ended = new Set(rows.map(({ id }) => id));

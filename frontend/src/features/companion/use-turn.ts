@@ -69,7 +69,7 @@ export function useTurn(link: Link, sharesMoods: boolean) {
       return show({ ending, text: '', replacedId: undefined });
 
     show({ ending });
-    const remindsOfAi = await isAiReminderDue(currentMember().cache);
+    const remindsOfAi = await isAiReminderDue(currentMember().cache).catch(() => false);
     await saveReply(question, { text, isCutOff, offer: turn.offer, remindsOfAi }, replaced);
   }
 
