@@ -23,7 +23,9 @@ export function differencesBetween(before: unknown, after: unknown): Difference[
   const [old, current] = [fieldsOf(before), fieldsOf(after)];
   return [...new Set([...current.keys(), ...old.keys()])]
     .map((path) => ({ path, before: old.get(path) ?? null, after: current.get(path) ?? null }))
-    .filter((field) => JSON.stringify(field.before) !== JSON.stringify(field.after));
+    .filter(
+      (field) => field.before !== field.after && JSON.stringify(field.before) !== JSON.stringify(field.after),
+    );
 }
 
 export const differs = (before: unknown, after: unknown) => differencesBetween(before, after).length > 0;
