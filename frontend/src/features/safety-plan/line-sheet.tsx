@@ -26,7 +26,8 @@ export function LineSheet({ line, onClose, onUnsaved }: LineSheetProps) {
 
   const submit = () => {
     setWasSubmitted(true);
-    if (fits && canDial) saving.mutate(wording, { onSuccess: onClose });
+    // A callback given to `mutate` would be dropped if the autosave came next. A failure shows below.
+    if (fits && canDial) saving.mutateAsync(wording).then(onClose, () => undefined);
   };
   return (
     <Sheet title={t(`safetyPlan.steps.${line.step}.title`)} onClose={onClose}>
