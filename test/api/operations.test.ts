@@ -33,9 +33,7 @@ test('clean-up removes expired codes and idle sessions, and nothing that is live
   for (const email of ['old@remanso.test', 'new@remanso.test'])
     await server.stranger.post('/auth/sign-up/code', { email, language: 'en' });
   await server.sql(`UPDATE email_codes SET expires_at = now() WHERE email = 'old@remanso.test'`);
-  await server.sql(`UPDATE sessions SET refreshed_at = now() - interval '1 year' WHERE user_id = $1`, [
-    idle.id,
-  ]);
+  await server.sql(`UPDATE sessions SET expires_at = now() WHERE user_id = $1`, [idle.id]);
   await server.app.get(CleanUp).run();
 
   expect(await server.sql('SELECT email FROM email_codes')).toEqual([{ email: 'new@remanso.test' }]);

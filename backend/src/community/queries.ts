@@ -7,6 +7,7 @@ import type {
   QueryDeepPartialEntity,
   SelectQueryBuilder,
 } from 'typeorm';
+import { queryPrepared } from '../database/prepared';
 
 type Query = SelectQueryBuilder<ObjectLiteral>;
 
@@ -19,10 +20,11 @@ export const selectAs = (columns: Record<string, string>) =>
 /** One page of an ordered query. `cursor` is the SQL for a row's place in that order. */
 export async function readPage<Item>(query: Query, cursor: string): Promise<CommunityPage<Item>> {
   const { page } = COMMUNITY_LIMITS;
-  const rows = await query
-    .addSelect(`CAST(${cursor} AS text)`, 'cursor')
-    .limit(page + 1)
-    .getRawMany<{ cursor: string }>();
+  query.addSelect(`CAST(${cursor} AS text)`, 'cursor').limit(page + 1);
+  const rows = await queryPrepared<{ cursor: string }>(
+    query.dataSource.manager,
+    ...query.getQueryAndParameters(),
+  );
   return {
     items: rows.slice(0, page).map(({ cursor, ...item }) => item as Item),
     next: (rows.length > page && rows[page - 1]?.cursor) || null,

@@ -1,15 +1,20 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { ACCOUNT_LIMITS } from '@remanso/core/account';
 import { DataSource } from 'typeorm';
 import { LOGGER, type Logger } from '../logging/logger';
 
-const EXPIRED = {
-  email_codes: 'expires_at < now()',
-  rate_counters: 'resets_at < now()',
-  // Kept a day past its end, because a change of zone is measured from there.
-  daily_counters: `resets_at < now() - interval '1 day'`,
-  sessions: `refreshed_at < now() - interval '${ACCOUNT_LIMITS.sessionIdleDays} days'`,
+/** When a row of each table is of no more use. */
+const ENDS_AT = {
+  email_codes: 'expires_at',
+  sessions: 'expires_at',
+  provider_flows: 'expires_at',
+  provider_tickets: 'expires_at',
+  revocations: 'expires_at',
+  turn_locks: 'expires_at',
+  counted_turns: 'expires_at',
+  rate_counters: 'resets_at',
+  // A change of zone is measured from the end of the day before.
+  daily_counters: `resets_at + interval '1 day'`,
 };
 
 /** Removes rows that no check accepts any more. Every process runs it, and running it twice does no harm. */
@@ -22,9 +27,9 @@ export class CleanUp {
 
   @Cron(CronExpression.EVERY_HOUR)
   async run() {
-    for (const [table, expired] of Object.entries(EXPIRED)) {
+    for (const [table, end] of Object.entries(ENDS_AT)) {
       await this.database
-        .query(`DELETE FROM ${table} WHERE ${expired}`)
+        .query(`DELETE FROM ${table} WHERE ${end} < now()`)
         .catch((err: unknown) => this.logger.error({ err, table }, 'clean-up failed'));
     }
   }

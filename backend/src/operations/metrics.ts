@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { Connections } from '../companion/connections';
 
 /** What the operator's Prometheus reads. Labels hold route patterns, never anything of a member's. */
 @Injectable()
@@ -14,7 +15,15 @@ export class Metrics {
     registers: [this.registry],
   });
 
-  constructor() {
+  constructor(connections: Connections) {
+    new Gauge({
+      name: 'companion_sockets',
+      help: 'Open chat sockets.',
+      registers: [this.registry],
+      collect() {
+        this.set(connections.count);
+      },
+    });
     collectDefaultMetrics({ register: this.registry });
   }
 }

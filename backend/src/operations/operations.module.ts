@@ -1,6 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { ScheduleModule } from '@nestjs/schedule';
 import { DataSource, MigrationExecutor } from 'typeorm';
+import { CompanionModule } from '../companion/companion.module';
 import { SetupError } from '../settings/settings';
 import { CleanUp } from './clean-up';
 import { HealthController } from './health.controller';
@@ -8,7 +9,7 @@ import { Metrics } from './metrics';
 import { MetricsController } from './metrics.controller';
 
 @Module({
-  imports: [ScheduleModule.forRoot()],
+  imports: [ScheduleModule.forRoot(), CompanionModule],
   controllers: [HealthController, MetricsController],
   providers: [CleanUp, Metrics],
 })

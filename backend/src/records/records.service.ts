@@ -3,6 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import type { PullPage, PullQuery, PushResult, RecentQuery, SyncRecord } from '@remanso/core/contracts';
 import { SYNC_LIMITS } from '@remanso/core/sync';
 import { In, MoreThanOrEqual, Repository } from 'typeorm';
+import { queryPrepared } from '../database/prepared';
 import { RecordEntity } from './record.entity';
 
 // One statement. Taking revisions locks the member's counter until commit, so they become visible in order
@@ -50,7 +51,7 @@ export class RecordsService {
   constructor(@InjectRepository(RecordEntity) private readonly records: Repository<RecordEntity>) {}
 
   async push(userId: string, records: SyncRecord[]): Promise<PushResult> {
-    const written = await this.records.query<{ id: string }[]>(PUSH, [
+    const written = await queryPrepared<{ id: string }>(this.records.manager, PUSH, [
       userId,
       records.length,
       JSON.stringify(records),
@@ -67,7 +68,7 @@ export class RecordsService {
       return { records: [], cursor: 0, more: true, wasRewound: true };
     }
     const most = SYNC_LIMITS.recordsPerPull;
-    const nearest = await this.records.query<(RecordEntity & { found: number })[]>(CHANGES, [
+    const nearest = await queryPrepared<RecordEntity & { found: number }>(this.records.manager, CHANGES, [
       userId,
       most + 1,
       after,
@@ -83,6 +84,8 @@ export class RecordsService {
   }
 
   async recent(userId: string, { kind, limit }: RecentQuery): Promise<SyncRecord[]> {
-    return (await this.records.query<RecordEntity[]>(RECENT, [userId, limit, kind])).map(toSyncRecord);
+    return (await queryPrepared<RecordEntity>(this.records.manager, RECENT, [userId, limit, kind])).map(
+      toSyncRecord,
+    );
   }
 }
