@@ -1,7 +1,7 @@
 # A PostgreSQL for development that matches dev/defaults.env.
 services:
   postgres:
-    image: postgres:17
+    image: postgres:15
     environment:
       POSTGRES_PASSWORD: postgres
       POSTGRES_DB: remanso_dev

@@ -17,7 +17,7 @@ async function sourceMapsIn(folder: string) {
 }
 
 await runCommand(async () => {
-  const API_URL = safeApiUrl(process.env.API_URL ?? `http://localhost:${process.env.PORT}`);
+  const API_URL = safeApiUrl(process.env.API_URL || `http://localhost:${process.env.PORT}`);
   // The store builds compile their own bytecode, and Hermes's compiler does not run on every machine.
   await expoExport('frontend', ['--platform', 'all', '--source-maps', '--no-bytecode'], { API_URL });
 
