@@ -1,29 +1,39 @@
-import { useQuery } from '@tanstack/react-query';
-import { createElement, type ComponentType, type ReactNode } from 'react';
+import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/lib/api/api-error';
+import { useIsOnline } from '@/store/connection';
 import { Screen } from './screen';
-import { Loaded } from './states';
-
-let count = 0;
+import { FailureState, Loading } from './states';
 
 /** A component whose code is fetched when first shown, with a spinner and a retry inside `Frame` meanwhile. */
 export function lazyPart<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
   Frame?: ComponentType<{ children: ReactNode }>,
 ) {
-  const queryKey = ['code', count++];
-  let loaded: { component: ComponentType<Props> } | undefined;
-  const queryFn = () =>
-    load().then(
-      (component) => (loaded = { component }),
-      () => Promise.reject(new ApiError('offline')),
-    );
+  let loaded: ComponentType<Props> | undefined;
 
   return function Lazy(props: Props) {
-    const query = useQuery({ queryKey, queryFn, initialData: loaded, staleTime: Infinity });
-    if (query.data) return createElement(query.data.component, props);
-    const waiting = <Loaded query={query}>{() => null}</Loaded>;
+    const [{ component, hasFailed }, setState] = useState({ component: loaded, hasFailed: false });
+    const [tries, setTries] = useState(0);
+    const isOnline = useIsOnline();
+    useEffect(() => {
+      if (component) return;
+      load().then(
+        (arrived) => setState({ component: (loaded = arrived), hasFailed: false }),
+        () => setState({ component: undefined, hasFailed: true }),
+      );
+    }, [component, tries, isOnline]);
+
+    if (component) return createElement(component, props);
+    const retry = () => {
+      setState({ component, hasFailed: false });
+      setTries(tries + 1);
+    };
+    const waiting = hasFailed ? (
+      <FailureState error={new ApiError('offline')} onRetry={retry} />
+    ) : (
+      <Loading />
+    );
     return Frame ? <Frame>{waiting}</Frame> : waiting;
   };
 }

@@ -58,8 +58,15 @@ function SwellWhenReady(props: SwellProps) {
     return () => clearTimeout(timer);
   }, [Moving]);
   if (Moving) return <Moving {...props} />;
+  // Only a browser that lost its connection stays here, and there CSS keeps the breathing guide moving.
+  const style = {
+    transform: [{ scale: props.repeats ? props.from : props.to }],
+    transitionDuration: `${props.durationMs}ms`,
+  };
   return (
-    <View style={{ transform: [{ scale: props.repeats ? props.from : props.to }] }}>{props.children}</View>
+    <View className="web:ease-in-out web:motion-reduce:!transform-none" style={style}>
+      {props.children}
+    </View>
   );
 }
 

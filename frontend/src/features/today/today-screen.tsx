@@ -6,6 +6,7 @@ import { MoodPicker } from '@/components/mood-picker';
 import { Pool } from '@/components/pool';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { CareForAuthor } from '@/features/community/care-for-author';
 import { LatestEntry } from '@/features/journal/latest-entry';
 import { useNow } from '@/lib/use-now';
 
@@ -37,6 +38,7 @@ export function TodayScreen() {
         </Text>
       </View>
       <MoodPicker onPick={(score) => router.push({ pathname: '/entry', params: { score } })} />
+      <CareForAuthor />
       <LatestEntry />
       <RecoveryCard />
       <SuggestedExercise />
