@@ -1,12 +1,13 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { STARTER_MEAL_PLANS } from '@remanso/core/starter/meal-plans';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { launch } from '@/features/shell/launch';
 import { en } from '@/i18n/en';
 import { queryClient } from '@/lib/query-client';
 import { provideServices } from '@/lib/services';
-import { beginSession } from '@/lib/session/lifecycle';
+import { beginSession, holdTokens } from '@/lib/session/lifecycle';
 import { storedRing } from '@/lib/vault/stored-keys';
 import { newDataKey } from '@/lib/vault/vault';
 import { useSession } from '@/store/session';
@@ -58,7 +59,8 @@ test('with no signal, a member passes Welcome, saves an entry and opens the main
 
   await act(async () => {
     await storedRing(profile.id).write([newDataKey()]);
-    await beginSession({ profile, tokens: { accessToken: 'access', refreshToken: 'refresh' } });
+    await holdTokens({ profile, tokens: { accessToken: 'access', refreshToken: 'refresh' } });
+    await beginSession(profile);
   });
   await see('Your journal is empty');
   await press('Good');
@@ -68,8 +70,13 @@ test('with no signal, a member passes Welcome, saves an entry and opens the main
 
   const landmarks = {
     '/journal': 'A walk by the river 🌊',
+    '/companion': /An AI, not a person/,
+    '/community': /You're offline/,
     '/more': 'QuietFern42',
     '/settings': en.lock.toggle,
+    '/exercises': 'Long exhale',
+    '/diet': STARTER_MEAL_PLANS[0].title.en,
+    '/biodecoding': en.biodecoding.areas.chest,
     '/crisis': '800 911 2000',
   };
   for (const [route, landmark] of Object.entries(landmarks)) {
