@@ -206,11 +206,14 @@ describe('leaving a device', () => {
     expect(await (await signedIn(email, OLD)).notes()).toEqual(['first']);
   });
 
-  test('sign-out counts what is unsent, and then leaves nothing', async () => {
+  test('sign-out counts what is unsent, and then leaves nothing, even on a full disk', async () => {
     const { phone, id } = await withJournal();
     phone.link.isCut = true;
     await phone.write('unsent');
     expect(await phone.weighSignOut()).toMatchObject({ unsent: 1, wayBack: 'password' });
+    phone.disk.secrets.set = () => {
+      throw new Error('The disk is full.');
+    };
     await phone.signOut();
     expect(leftOn(phone, id)).toBe(false);
   });

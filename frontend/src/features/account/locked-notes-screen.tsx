@@ -34,7 +34,7 @@ export function LockedNotesScreen() {
               title={t('recovery.locked.none')}
               detail={t('recovery.locked.noneDetail')}
             >
-              <Button label={t('common.done')} onPress={goBack} />
+              <Button label={t('common.done')} onPress={goBack} className="min-w-40" />
             </EmptyState>
           )
         }

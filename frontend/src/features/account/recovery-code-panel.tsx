@@ -18,6 +18,9 @@ export function RecoveryCodePanel({ dataKey }: { dataKey: DataKey }) {
   const spelled = groups.map((group) => [...group].join(' ')).join(', ');
   return (
     <Card className="gap-3">
+      <Text aria-hidden variant="eyebrow" className="text-center">
+        {t('recovery.title')}
+      </Text>
       <View
         accessible
         role="img"

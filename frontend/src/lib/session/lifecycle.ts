@@ -65,7 +65,7 @@ export async function beginSession(profile: Profile) {
 export async function endSession(userId: string) {
   const tokens = await storedTokens.read();
   if (tokens?.userId === userId && !(await readLeftBehind())[userId]) {
-    await noteLeftBehind(userId, { refreshToken: tokens.refreshToken });
+    await noteIfPossible(userId, { refreshToken: tokens.refreshToken });
     void askWhetherToErase(userId, tokens.refreshToken);
   }
   await dropTokens(userId);
@@ -75,7 +75,7 @@ export async function endSession(userId: string) {
 /** Ends the session and removes everything of this member's. If that is cut short, the next launch finishes it. */
 export async function clearDevice(userId: string) {
   const { storage } = services();
-  await noteLeftBehind(userId, 'being cleared');
+  await noteIfPossible(userId, 'being cleared');
   openMemberWith(userId)?.close();
   try {
     await dropTokens(userId);
@@ -104,6 +104,9 @@ async function askWhetherToErase(userId: string, refreshToken: string) {
   const answer = await publicApi.post('/auth/end', { refreshToken }).catch((error: unknown) => error);
   if (isRefusal(answer, 'erase') && (await readLeftBehind())[userId]) await eraseDevice(userId);
 }
+
+/** A full disk must not keep anyone from leaving. */
+const noteIfPossible: typeof noteLeftBehind = (...note) => noteLeftBehind(...note).catch(() => undefined);
 
 const dropTokens = (userId: string) =>
   services().storage.exclusive(async () => {
