@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { useContractForm } from '@/components/form';
-import { FailureNotice, Notice } from '@/components/notice';
+import { FailureNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { isRefusal } from '@/lib/api/api-error';
 import { ConsentFields, noConsentYet } from './consent-fields';
@@ -27,35 +27,38 @@ export function NewcomerStep({ arrival, onLink, onBack }: NewcomerStepProps) {
   });
   const isTicketSpent = isRefusal(failure, 'provider_refused') || isRefusal(failure, 'already_linked');
 
+  const signUp = (
+    <>
+      <FailureNotice error={failure} />
+      {isTicketSpent ? (
+        <Button label={t('common.retry')} onPress={onBack} />
+      ) : (
+        <Button
+          look={email ? 'quiet' : 'action'}
+          label={t(email ? 'account.providers.createSeparate' : 'account.createAccount')}
+          isBusy={isBusy}
+          onPress={submit}
+        />
+      )}
+    </>
+  );
+
   return (
     <Screen
       title={t('account.createAccount')}
       onBack={onBack}
       footer={
-        <>
-          <FailureNotice error={failure} />
-          {isTicketSpent ? (
-            <Button label={t('common.retry')} onPress={onBack} />
-          ) : (
-            <Button
-              look={email ? 'quiet' : 'action'}
-              label={t(email ? 'account.providers.createSeparate' : 'account.createAccount')}
-              isBusy={isBusy}
-              onPress={submit}
-            />
-          )}
-        </>
+        email ? <Button label={t('account.providers.signInAndLink')} onPress={() => onLink(email)} /> : signUp
       }
     >
       {email ? (
-        <Notice message={t('account.providers.registered', { email, provider })}>
-          <Button label={t('account.providers.signInAndLink')} onPress={() => onLink(email)} />
-        </Notice>
+        <Intro icon="link-outline" text={t('account.providers.registered', { email, provider })} />
       ) : (
         <Intro icon="person-add-outline" text={t('account.providers.welcome', { provider })} />
       )}
       <Card className="gap-3">
         <ConsentFields control={control} />
+        {email ? signUp : null}
       </Card>
     </Screen>
   );
