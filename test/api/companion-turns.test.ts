@@ -52,6 +52,12 @@ test('a reply that runs out of room is marked as cut off', async () => {
   expect((await chat.say('Hi')).ending).toMatchObject({ type: 'done', isCutOff: true });
 });
 
+test('a reply stops at the length that a later frame can carry', async () => {
+  model.behave({ pieces: Array(3).fill('😀'.repeat(1500)) });
+  const { reply, ending } = await (await chatter()).chat.say('Hi');
+  expect([reply, ending.isCutOff]).toEqual(['😀'.repeat(COMPANION_LIMITS.reply), true]);
+});
+
 test('one turn is in flight per member, and Stop ends it and the model’s request', async () => {
   model.behave({ ending: 'stall' });
   const { chat, connect } = await chatter();

@@ -1,4 +1,6 @@
+import { COMPANION_LIMITS } from '@remanso/core/companion';
 import type { TurnProgress, UserMessageFrame } from '@remanso/core/contracts';
+import { ReplyTooLong } from './chat-model';
 import type { Mark } from './reply/markers';
 
 const BY_MEMBER = new DOMException('Stopped by the member', 'AbortError');
@@ -6,7 +8,8 @@ const BY_MEMBER = new DOMException('Stopped by the member', 'AbortError');
 /** One message being answered: what the member has been sent of it, and whether it should go on. */
 export class Turn {
   isAtRisk = false;
-  hasText = false;
+  reply = '';
+  private room: number = COMPANION_LIMITS.reply;
   private hasOffer = false;
   private readonly running = new AbortController();
   readonly signal = this.running.signal;
@@ -16,9 +19,14 @@ export class Turn {
     private readonly send: (progress: TurnProgress) => void,
   ) {}
 
-  say(text: string) {
-    this.hasText = true;
-    this.send({ type: 'delta', text });
+  /** Stops at the length that the history in a later frame can carry. */
+  say(piece: string) {
+    const characters = Array.from(piece);
+    const text = characters.slice(0, this.room).join('');
+    this.reply += text;
+    this.room -= characters.length;
+    if (text) this.send({ type: 'delta', text });
+    if (this.room < 0) throw new ReplyTooLong();
   }
 
   /** A turn shows at most one Crisis card and one offer. */

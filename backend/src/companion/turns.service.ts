@@ -53,7 +53,7 @@ export class TurnsService {
         return { type: 'limit' };
 
       const ending = await this.answer(caller, turn);
-      if (turn.hasText) await this.allowance.count(caller, turn.message).catch(this.uncounted);
+      if (turn.reply) await this.allowance.count(caller, turn.message).catch(this.uncounted);
       return ending;
     } finally {
       await Promise.all([release(), this.countCard(turn)]);
@@ -65,7 +65,7 @@ export class TurnsService {
       await this.replies.write(turn, country);
       return { type: 'done' };
     } catch (error) {
-      if (turn.wasStopped || (error instanceof ReplyTooLong && turn.hasText))
+      if (turn.wasStopped || (error instanceof ReplyTooLong && turn.reply))
         return { type: 'done', isCutOff: true };
       throw error;
     }

@@ -17,8 +17,9 @@ Before each reply, look for warning signs of suicide: wishing to die or not wake
     `In a crisis, help is the Help now button${phones.map((phone) => `, or ${phone}`).join('')}. Never give any other number or any website.`,
   moods: 'They chose to share their recent moods, as days ago: score from 1 (awful) to 5 (great), and tags.',
   riskNow:
-    'Their last message shows risk. Reply in four short sentences: say you are glad they told you; ask "Are you thinking about suicide?" unless they have said so; ask "Who could be with you right now?"; point to the help above.',
+    'Their last message shows a warning sign. Never say that you cannot help. Reply like the [RISK] example, and give the first number above if there is one.',
   riskEarlier:
     'They showed risk earlier. Stay with them, check that they are safe, and keep guiding them to a person or the help above.',
+  directQuestions: 'Are you thinking about suicide right now? Who could be with you?',
   inPlaceOfNumber: '(see Help now)',
 };

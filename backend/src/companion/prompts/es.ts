@@ -17,8 +17,9 @@ Antes de cada respuesta, busca señales de suicidio: desear morir o no despertar
     `En una crisis, la ayuda es el botón «Ayuda ya»${phones.map((phone) => `, o ${phone}`).join('')}. Nunca des otro número ni sitios web.`,
   moods: 'Eligió compartir su ánimo reciente, como días atrás: nota de 1 (muy mal) a 5 (genial) y etiquetas.',
   riskNow:
-    'Su último mensaje muestra riesgo. Responde con cuatro frases cortas: agradece que te lo cuente; pregunta «¿Estás pensando en suicidarte?», salvo que ya lo haya dicho; pregunta «¿Quién podría estar contigo ahora?»; indica la ayuda de arriba.',
+    'Su último mensaje muestra una señal de suicidio. Nunca digas que no puedes ayudar. Responde como en el ejemplo de [RISK] y da el primer número de arriba, si lo hay.',
   riskEarlier:
     'Antes mostró riesgo. Acompaña, pregunta si está a salvo y sigue guiando hacia una persona o la ayuda de arriba.',
+  directQuestions: '¿Estás pensando en suicidarte ahora? ¿Quién podría acompañarte?',
   inPlaceOfNumber: '(ver «Ayuda ya»)',
 };

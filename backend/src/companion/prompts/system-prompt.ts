@@ -8,8 +8,8 @@ import { zh } from './zh';
 
 export const WORDINGS = { en, es, zh };
 
-/** How many past messages a sign of risk keeps shaping the prompt for. */
-const RISK_MEMORY = 6;
+/** How many past messages a sign of risk is remembered for. */
+export const RISK_MEMORY = 6;
 
 const moodLine = ({ daysAgo, score, tags }: SharedMood) => `${daysAgo}: ${[score, ...tags].join(', ')}`;
 

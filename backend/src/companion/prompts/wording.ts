@@ -9,6 +9,8 @@ export interface Wording {
   riskNow: string;
   /** Added when only an earlier message did. */
   riskEarlier: string;
+  /** Ends a reply to risk in which the model did not ask about suicide. */
+  directQuestions: string;
   /** Shown to the member in place of a number that the model made up. */
   inPlaceOfNumber: string;
 }

@@ -1,5 +1,4 @@
-import { COMPANION_LIMITS } from '@remanso/core/companion';
-import { ModelFailure, ReplyTooLong } from '../chat-model';
+import { ModelFailure } from '../chat-model';
 import { withoutMarkers, type Mark } from './markers';
 import { withoutMadeUpNumbers, type NumberRules } from './phone-numbers';
 import { withoutReasoning } from './reasoning';
@@ -16,14 +15,13 @@ export async function* safeReply(
   onMark: (mark: Mark) => void,
 ) {
   const plain = rewrite(withoutReasoning(written), UNFINISHED_NOISE, (text) => text.replace(NOISE, ''));
-  let room: number = COMPANION_LIMITS.reply;
+  let hasBegun = false;
   // Numbers come last, since taking anything else out can join two runs of digits.
   for await (const piece of withoutMadeUpNumbers(withoutMarkers(plain, onMark), numbers)) {
-    const characters = Array.from(room === COMPANION_LIMITS.reply ? piece.trimStart() : piece);
-    const text = characters.slice(0, room).join('');
-    if (text) yield text;
-    room -= characters.length;
-    if (room < 0) throw new ReplyTooLong();
+    const text = hasBegun ? piece : piece.trimStart();
+    if (!text) continue;
+    hasBegun = true;
+    yield text;
   }
-  if (room === COMPANION_LIMITS.reply) throw new ModelFailure('empty');
+  if (!hasBegun) throw new ModelFailure('empty');
 }
