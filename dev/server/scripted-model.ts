@@ -19,7 +19,7 @@ export const scriptedModel: ChatModel = {
 
     const language = prompt.includes('中文') ? 'zh' : prompt.includes('español') ? 'es' : 'en';
     const reply = said.split('/say ')[1] ?? REPLIES[language];
-    const text = said.includes('/long') ? `${reply} `.repeat(30) : reply;
-    for (const piece of text.match(/.{1,6}/gsu) ?? []) yield await setTimeout(25, piece, { signal });
+    const [text, pauseMs] = said.includes('/long') ? [`${reply} `.repeat(30), 100] : [reply, 25];
+    for (const piece of text.match(/.{1,6}/gsu) ?? []) yield await setTimeout(pauseMs, piece, { signal });
   },
 };

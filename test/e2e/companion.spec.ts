@@ -85,7 +85,7 @@ test('a member at risk is cared for when the model fails, at the limit and offli
 
   await button(page, companion.conversations.title).click();
   await button(page, companion.conversations.start).click();
-  await expect(page.getByText(companion.opening.question)).toBeVisible();
+  await expect(thread(page)).toBeHidden();
   await context.setOffline(true);
   await field(page, companion.placeholder).fill('I still want to end my life');
   await expect(screen(page).getByText(crisis.card.title)).toBeVisible();
@@ -112,7 +112,7 @@ test('a reply holds still for a reader, and can be stopped, marked as risky and 
   await button(page, companion.toNewest).click();
   await expect(thread(page).getByText(companion.cutOff)).toBeInViewport();
 
-  const markup = `<a href="https://example.com">${id.replace(/[^a-f]/g, '')}</a>`;
+  const markup = `<a href="https://example.com">${id.replace(/[^a-f]/g, '')}</a> Is it suicide?`;
   await tellCompanion(page, `/say [RISK]${markup}[BREATHE]`);
   await expect(thread(page).getByText(markup, { exact: true })).toBeVisible();
   await expect.poll(() => stored(id, { flaggedCrisis: true })).toHaveLength(1);

@@ -29,6 +29,7 @@ export function CompanionScreen() {
   const { turn, draft, setDraft, choices, choose, availability, hasDraftCard } = chat;
   const [sheet, setSheet] = useState<'conversations' | 'options'>();
   const closeSheet = () => setSheet(undefined);
+  const addToDraft = (text: string) => setDraft(`${draft} ${text}`.trim());
   const presence = presenceOf(chat);
 
   // The keyboard would push the card's call button out of view.
@@ -80,9 +81,8 @@ export function CompanionScreen() {
             />
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-end">
-              {below ?? (
-                <Opening presence={presence} onStarter={(text) => setDraft(`${draft} ${text}`.trim())} />
-              )}
+              {!hasDraftCard && <Opening presence={presence} onStarter={isClosed ? undefined : addToDraft} />}
+              {below}
             </ScrollView>
           )
         }

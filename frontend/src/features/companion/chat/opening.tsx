@@ -6,12 +6,14 @@ import { Text } from '@/components/text';
 
 const STARTERS = ['day', 'sleep', 'anxious', 'talk'] as const;
 
-/** A conversation with nothing in it yet. */
-export function Opening({ presence, onStarter }: { presence: PoolState; onStarter(text: string): void }) {
+/** A conversation with nothing in it yet. Without `onStarter`, it invites no message. */
+export function Opening({ presence, onStarter }: { presence: PoolState; onStarter?(text: string): void }) {
   const { t } = useTranslation();
+  const pool = <Pool size={120} state={presence} />;
+  if (!onStarter) return <View className="grow justify-center">{pool}</View>;
   return (
     <View className="grow items-center justify-center gap-1 py-2">
-      <Pool size={120} state={presence} />
+      {pool}
       <Text variant="eyebrow" className="text-center">
         {t('companion.opening.eyebrow')}
       </Text>
