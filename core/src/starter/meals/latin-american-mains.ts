@@ -121,7 +121,7 @@ export const LATIN_AMERICAN_MAINS = {
     'pleasure',
     ['shrimp', 'garlic', 'oliveOil', 'lime', 'rice'],
   ),
-  pastelDePapa: dish(['Beef and potato bake', 'Pastel de papa', '牛肉末焗土豆泥'], 'comfort', [
+  pastelDePapa: dish(['Beef and potato bake', 'Pastel de papa', '牛肉末烤土豆泥'], 'comfort', [
     'potato',
     'beef',
     'onion',
