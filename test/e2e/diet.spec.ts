@@ -1,4 +1,4 @@
-import { button, expect, screen, signIn, signInAsNew, test } from './fixtures';
+import { button, expect, newAccount, screen, signIn, signInAsNew, test, WORDS } from './fixtures';
 
 const eaten = (page, meal) => page.getByRole('checkbox', { name: `Eaten: ${meal}` });
 const storedTicks = async (account) =>
@@ -38,4 +38,42 @@ test('a plan started offline leads Today, syncs its ticks, and starts clean when
   await eaten(page, 'Tomato and egg').click();
   await expect(eaten(page, 'Tomato and egg')).toBeChecked();
   await expect(eaten(page, 'Millet')).not.toBeChecked();
+});
+
+test('a followed plan may lack a translation, be shortened or be removed', async ({ page }) => {
+  const { diet, common } = WORDS.es;
+  const { api } = await newAccount({ role: 'admin' });
+  const meal = {
+    slot: 'dinner',
+    name: { en: 'Leek soup' },
+    moodAim: { en: 'Warmth' },
+    ingredients: { en: 'Leeks' },
+    allergens: [],
+  };
+  const days = Array.from({ length: 7 }, (_, index) => ({ day: index + 1, meals: [meal] }));
+  const plan = {
+    id: crypto.randomUUID(),
+    period: 'weekly',
+    title: { en: 'Soup week' },
+    summary: { en: 'Seven bowls.' },
+    days,
+  };
+  const path = `/admin/mealPlans/${plan.id}`;
+  expect((await api.post('/admin/mealPlans', plan)).status).toBe(201);
+
+  await signInAsNew(page, { language: 'es' });
+  await page.goto(`/diet/${plan.id}`);
+  await button(page, diet.start).click();
+  await expect(screen(page).getByText(diet.yourPlan)).toBeVisible();
+  await expect(screen(page).getByText(common.inEnglish)).toHaveCount(2);
+
+  await api.call('PUT', `${path}?version=1`, { ...plan, period: 'daily', days: days.slice(0, 1) });
+  await page.clock.install({ time: Date.now() + 3 * 86_400_000 });
+  await page.reload();
+  await expect(screen(page).getByText(diet.finished.title)).toBeVisible();
+
+  await api.call('DELETE', `${path}?version=2`);
+  await page.reload();
+  await expect(screen(page).getByText(diet.withdrawn.title)).toBeVisible();
+  await expect(screen(page).getByText('Soup week')).toBeVisible();
 });
