@@ -7,8 +7,8 @@ const MEANINGS: Record<string, [englishAndSpanish: string, chinese: string]> = {
     '不舒服|难受|[疼痛酸]',
   ],
   tense: [
-    'tens[eoai]\\w*|tight\\w*|stiff\\w*|knots?|rigid\\w*|ties[oa]s?|contractur\\w+|nudos?',
-    '紧绷|[僵硬紧緊]',
+    'tens[eoai]\\w*|tight\\w*|stiff\\w*|knots?|rigid\\w*|ties[oa]s?|contractur\\w+|nudos?|stress\\w*|estres\\w*|an[sx]i\\w+|nerv\\w+',
+    '紧[绷张]|焦虑|压力|[僵硬紧緊]',
   ],
   tired: [
     'tired\\w*|exhaust\\w*|fatig\\w+|weary|drained|energy|cansa\\w+|agota\\w+|energia',

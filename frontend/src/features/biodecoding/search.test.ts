@@ -34,6 +34,7 @@ test.each([
   'stomach cancer',
   'cáncer de piel',
   'diabetes',
+  'ears',
   '胃癌',
   '皮肤癌',
   '糖尿病',

@@ -41,7 +41,9 @@ export function searchOver(entries: readonly BiodecodingEntry[], nameOf: (area: 
       .map(({ entry, signal }) => ({ entry, score: all.filter((isIn) => isIn(signal)).length }))
       .sort((a, b) => b.score - a.score);
 
-    const found = bySignal.length > 0 ? bySignal : index.filter(({ theme }) => theme.includes(phrase));
+    // From the start of a word, so that "ear" does not find "tears". Plain words need no escaping.
+    const inTheme = new RegExp(`(?:^|\\W)${phrase}`);
+    const found = bySignal.length > 0 ? bySignal : index.filter(({ theme }) => inTheme.test(theme));
     return found.map(({ entry }) => entry);
   };
 }

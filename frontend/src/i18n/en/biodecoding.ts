@@ -25,7 +25,7 @@ export const biodecoding = {
   noMatch: {
     title: 'Nothing here by that name',
     detail:
-      'Only everyday signals are covered. For an illness, or anything that worries you, please see a doctor.',
+      'Only everyday signals are covered. For an illness, or anything that worries you, please see a doctor. If it is sudden or severe, call emergency services.',
     browse: 'Browse by body area',
   },
   emptyArea: 'Nothing for this area yet. Try another.',
@@ -65,7 +65,7 @@ export const biodecoding = {
       other: 'This could be an emergency',
     },
     detail:
-      'If it is happening now, to you or someone near you, call emergency services. Don’t wait to see whether it is stress.',
+      'If it is happening now, to you or someone near you, call emergency services. Don’t wait to see whether it passes.',
     call: 'Call {{phone}}',
     findNumber: 'Find my emergency number',
     advice: {

@@ -28,7 +28,7 @@ export const biodecoding: Catalogue['biodecoding'] = {
   noMatch: {
     title: 'No hay nada con ese nombre',
     detail:
-      'Aquí solo hay señales cotidianas. Si se trata de una enfermedad o de algo que te preocupa, busca atención médica.',
+      'Aquí solo hay señales cotidianas. Si se trata de una enfermedad o de algo que te preocupa, busca atención médica. Si es repentino o muy fuerte, llama a emergencias.',
     browse: 'Explorar por zona del cuerpo',
   },
   emptyArea: 'Aún no hay nada para esta zona. Prueba con otra.',
@@ -70,7 +70,7 @@ export const biodecoding: Catalogue['biodecoding'] = {
       other: 'Esto podría ser una emergencia',
     },
     detail:
-      'Si te está pasando ahora, a ti o a alguien cerca, llama a emergencias. No esperes a ver si es estrés.',
+      'Si te está pasando ahora, a ti o a alguien cerca, llama a emergencias. No esperes a ver si se pasa.',
     call: 'Llamar al {{phone}}',
     findNumber: 'Buscar mi número de emergencias',
     advice: {

@@ -25,7 +25,8 @@ export const biodecoding: Catalogue['biodecoding'] = {
   found_other: '{{count}} 个信号',
   noMatch: {
     title: '没有找到相关内容',
-    detail: '这里只收录日常的小信号。如果是疾病，或者有任何让你担心的情况，请去看医生。',
+    detail:
+      '这里只收录日常的小信号。如果是疾病，或者有任何让你担心的情况，请去看医生。如果来得突然或很严重，请拨打急救电话。',
     browse: '按身体部位浏览',
   },
   emptyArea: '这个部位还没有内容，看看别的吧。',
@@ -62,7 +63,7 @@ export const biodecoding: Catalogue['biodecoding'] = {
       poisoning: '服药过量或中毒是急症',
       other: '这可能是急症',
     },
-    detail: '如果你或身边的人正出现这种情况，请马上拨打急救电话，不要等着看是不是压力造成的。',
+    detail: '如果你或身边的人正出现这种情况，请马上拨打急救电话，不要等它自己好转。',
     call: '拨打 {{phone}}',
     findNumber: '查找当地急救电话',
     advice: {
