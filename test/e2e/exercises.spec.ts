@@ -67,3 +67,23 @@ test('acceptance 8: exercises are in Chinese, and gratitude ends in the journal'
     .poll(() => stored(account, 'exerciseSession'))
     .toMatchObject([{ exerciseId: 'three-good-things' }]);
 });
+
+test('acceptance 8: an exercise that lacks Chinese shows in English, with a label', async ({ page }) => {
+  // Served to this page alone, since other tests share the server's content.
+  const edition = 'ed17';
+  const items = [{ ...GRATITUDE[0], title: { en: 'Window seat', zh: '' } }, GRATITUDE[1]];
+  const headers = { 'access-control-allow-origin': '*' };
+  for (const [path, json] of Object.entries({
+    '': { exercises: edition },
+    '/exercises': { edition, count: items.length, items },
+  }))
+    await page.route(`${process.env.E2E_API_URL}/content${path}`, (route) =>
+      route.fulfill({ json, headers }),
+    );
+
+  await signInAsNew(page, { language: 'zh' });
+  await page.goto('/exercises');
+  const label = WORDS.zh.common.inEnglish;
+  await expect(page.getByRole('button', { name: 'Window seat' })).toContainText(label);
+  await expect(page.getByRole('button', { name: GRATITUDE[1].title.zh })).not.toContainText(label);
+});
