@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { Profile, ProfileChanges } from '@remanso/core/contracts';
 import { Repository, type EntityManager } from 'typeorm';
+import { queryPrepared } from '../database/prepared';
 import { Refusal } from '../http/refusal';
 import { randomAlias } from './alias';
 import { ProfileEntity } from './profile.entity';
@@ -30,7 +31,8 @@ export class ProfilesService {
   }
 
   async get(userId: string): Promise<Profile> {
-    const [row] = await this.profiles.query<(Omit<Profile, 'createdAt'> & { createdAt: Date })[]>(
+    const [row] = await queryPrepared<Omit<Profile, 'createdAt'> & { createdAt: Date }>(
+      this.profiles.manager,
       `SELECT id, email, alias, role, suspended, language, country, time_zone AS "timeZone",
               reminder_on AS "reminderOn", reminder_time AS "reminderTime", created_at AS "createdAt"
        FROM profiles LEFT JOIN logins ON user_id = id WHERE id = $1`,

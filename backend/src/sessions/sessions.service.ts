@@ -6,6 +6,7 @@ import type { DeviceLabel, RefreshRequest, Tokens } from '@remanso/core/contract
 import { addDays, subMinutes } from 'date-fns';
 import { MoreThan, Not, Repository, type EntityManager } from 'typeorm';
 import type { Caller } from '../access/access';
+import { queryPrepared } from '../database/prepared';
 import { Refusal } from '../http/refusal';
 import { SETTINGS, type Settings } from '../settings/settings';
 import { ErasureEntity } from './erasure.entity';
@@ -16,6 +17,7 @@ const CALLER = `
   SELECT p.id AS "userId", s.id AS "sessionId", p.alias, p.role, p.suspended, p.language, p.country,
          p.time_zone AS "timeZone", s.previous_hash IS NOT NULL AS "isFirstUse"
   FROM sessions s JOIN profiles p ON p.id = s.user_id WHERE NOT s.is_ended`;
+const CALLER_BY_TOKEN = `${CALLER} AND s.access_hash = $1 AND s.refreshed_at > now() - make_interval(mins => $2)`;
 
 const UNNAMED_DEVICE: DeviceLabel = { kind: 'app', name: '' };
 
@@ -51,8 +53,9 @@ export class SessionsService {
   /** Runs on every request, so it is one query. */
   async authenticate(accessToken: string): Promise<Caller | undefined> {
     const accessHash = hashToken(accessToken);
-    const [caller] = await this.sessions.query<(Caller & { isFirstUse: boolean })[]>(
-      `${CALLER} AND s.access_hash = $1 AND s.refreshed_at > now() - make_interval(mins => $2)`,
+    const [caller] = await queryPrepared<Caller & { isFirstUse: boolean }>(
+      this.sessions.manager,
+      CALLER_BY_TOKEN,
       [accessHash, ACCOUNT_LIMITS.accessTokenMinutes],
     );
     if (caller?.isFirstUse) await this.sessions.update({ accessHash }, { previousHash: null });
