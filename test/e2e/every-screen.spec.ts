@@ -1,17 +1,11 @@
-import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
-import { fromRoot } from '../../dev/paths';
+import { APP_ROUTES } from '../../dev/app-routes';
 import { button, expect, passWelcome, screen, signInAsNew, sql, test, WORDS } from './fixtures';
 
 // Each route is visited in one of the three languages. With WALK_SCREENSHOTS=folder it is visited in all
 // of them and at desk width, and pictures are saved there to be looked at.
 const { WALK_SCREENSHOTS } = process.env;
 const LANGUAGES = Object.keys(WORDS);
-
-const files = readdirSync(fromRoot('frontend/app'), { recursive: true })
-  .filter((file) => /(?<!_layout)\.tsx$/.test(file))
-  .sort();
-const routeOf = (file) => `/${file.replace(/\(\w+\)\/|\/?index|\.tsx/g, '')}`;
 
 async function examplesOf(route) {
   const firstId = async (from) => (await sql(`SELECT id FROM ${from} LIMIT 1`))[0].id;
@@ -92,8 +86,8 @@ test.describe.configure({ timeout: 600_000 });
 test('the signed-out screens offer Help now, and are accessible', async ({ page }) => {
   await inspect(page, '/welcome', 'en');
   await passWelcome(page);
-  for (const file of files.filter((file) => /^\(auth\)\/(?!welcome)/.test(file)))
-    await inspect(page, routeOf(file), 'en');
+  for (const { path, isSignedOut } of APP_ROUTES)
+    if (isSignedOut && path !== '/welcome') await inspect(page, path, 'en');
 });
 
 for (const [turn, language] of LANGUAGES.entries()) {
@@ -101,10 +95,10 @@ for (const [turn, language] of LANGUAGES.entries()) {
     page,
   }) => {
     await signInAsNew(page, { role: 'admin', language });
-    const share = files.filter(
-      (file, index) => !file.startsWith('(auth)') && (WALK_SCREENSHOTS || index % LANGUAGES.length === turn),
+    const share = APP_ROUTES.filter(
+      ({ isSignedOut }, index) => !isSignedOut && (WALK_SCREENSHOTS || index % LANGUAGES.length === turn),
     );
-    for (const file of share)
-      for (const url of await examplesOf(routeOf(file))) await inspect(page, url, language);
+    for (const { path } of share)
+      for (const url of await examplesOf(path)) await inspect(page, url, language);
   });
 }

@@ -28,6 +28,14 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// jest-expo has no stand-in for Android's notification channels.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  cancelAllScheduledNotificationsAsync: async () => {},
+}));
+
 // A phone with no signal.
 jest.mock('axios', () => ({ request: () => Promise.reject(new Error('Network Error')) }));
 
