@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { WriteFailedError } from '@/lib/cache/sealed-cache';
 import { readSyncState } from '@/lib/sync/sync-state';
 import { newDataKey, Vault } from '@/lib/vault/vault';
 import { testServer } from '../api/server';
@@ -104,4 +105,70 @@ test('an edit that cannot be merged with locked text is kept as an entry of its 
   await phone.records.save('entry', { ...draft, content: { note: 'From the phone' } });
   for (const device of [phone, tablet, phone]) await device.sync();
   expect((await phone.notes()).sort()).toEqual(['From the phone', 'From the tablet']);
+});
+
+async function twoDevices(drafts = []) {
+  const member = await server.member();
+  const [phone, tablet] = [newDevice(member, vault), newDevice(member, vault)];
+  await phone.records.addNew('entry', drafts);
+  for (const device of [phone, tablet]) await device.sync();
+  return { member, phone, tablet };
+}
+
+test('a damaged row that is only ever written, never listed, comes back from the server too', async () => {
+  const draft = entryDraft('Precious');
+  const { phone } = await twoDevices([draft]);
+  damage(phone, 'record.');
+  await expect(phone.records.remove([draft.id])).rejects.toThrow();
+  await phone.sync();
+  await phone.records.remove([draft.id]);
+  expect(await phone.notes()).toEqual([]);
+});
+
+test('on a full disk, an entry that was saved earlier still reaches the account', async () => {
+  const { phone, tablet } = await twoDevices();
+  await phone.records.save('entry', entryDraft('From the phone', 1));
+  await tablet.records.save('entry', entryDraft('From the tablet'));
+  await tablet.sync();
+  phone.writesLeft = 0;
+  await expect(phone.sync()).rejects.toThrow(WriteFailedError);
+  await tablet.sync();
+  expect(await tablet.notes()).toEqual(['From the phone', 'From the tablet']);
+});
+
+test('two edits of one note keep the paragraphs they share once', async () => {
+  const draft = entryDraft('Morning');
+  const { phone, tablet } = await twoDevices([draft]);
+  await phone.records.save('entry', { ...draft, content: { note: 'Morning\n\nNoon' } });
+  await tablet.records.save('entry', { ...draft, content: { note: 'Morning\n\nNight' } });
+  for (const device of [phone, tablet, phone]) await device.sync();
+  expect(await phone.notes()).toEqual(['Morning\n\nNoon\n\nNight']);
+});
+
+test('a restored backup gets everything back, though a device that knew less reached it first', async () => {
+  const first = entryDraft('First');
+  const { member, phone, tablet } = await twoDevices([first]);
+  for (const draft of [entryDraft('Second', 1), { ...first, content: { note: 'First, edited' } }]) {
+    await phone.records.save('entry', draft);
+    await phone.sync();
+  }
+  await server.sql('DELETE FROM records WHERE user_id = $1', [member.id]);
+  for (const device of [tablet, phone, tablet]) await device.sync();
+  expect(await tablet.notes()).toEqual(['Second', 'First, edited']);
+});
+
+test('small writes cannot draw an answer of more than a page', async () => {
+  const drafts = history(4, '静'.repeat(49_000));
+  const { member } = await twoDevices(drafts);
+  const version = { aaaaaaaaaaaa: 1 };
+  const records = drafts.map(({ id, at }) => ({
+    id,
+    at,
+    kind: 'entry',
+    version,
+    fields: null,
+    sealed: null,
+  }));
+  expect((await member.post('/records', { records })).body.code).toBe('too_large');
+  expect((await member.post('/records', { records: records.slice(2) })).body.current).toHaveLength(2);
 });

@@ -2,8 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { PullPage, PullQuery, PushResult, RecentQuery, SyncRecord } from '@remanso/core/contracts';
 import { SYNC_LIMITS } from '@remanso/core/sync';
-import { In, MoreThanOrEqual, Repository } from 'typeorm';
+import { MoreThanOrEqual, Repository } from 'typeorm';
 import { queryPrepared } from '../database/prepared';
+import { Refusal } from '../http/refusal';
 import { RecordEntity } from './record.entity';
 
 // One statement. Taking revisions locks the member's counter until commit, so they become visible in order
@@ -35,6 +36,7 @@ const page = (filter: string, order: string) => `
   ) sized WHERE coalesce(size, 0) <= ${SYNC_LIMITS.pageCharacters} ORDER BY ${order}`;
 
 const CHANGES = page('revision > $3', 'revision');
+const BY_ID = page('id = ANY($3)', 'id');
 const RECENT = page('kind = $3 AND fields IS NOT NULL', 'at DESC');
 
 const toSyncRecord = ({ id, kind, version, at, fields, sealed }: RecordEntity): SyncRecord => ({
@@ -60,7 +62,14 @@ export class RecordsService {
 
     const writtenIds = new Set(written.map((row) => row.id));
     const keptIds = records.map((record) => record.id).filter((id) => !writtenIds.has(id));
-    return { current: (await this.records.findBy({ userId, id: In(keptIds) })).map(toSyncRecord) };
+    const kept = await queryPrepared<RecordEntity>(this.records.manager, BY_ID, [
+      userId,
+      keptIds.length,
+      keptIds,
+    ]);
+    // The answer is held to a page too. Writes can be repeated, so the device sends them again in halves.
+    if (kept.length < keptIds.length) throw new Refusal('too_large');
+    return { current: kept.map(toSyncRecord) };
   }
 
   async pull(userId: string, { after, lastId }: PullQuery): Promise<PullPage> {

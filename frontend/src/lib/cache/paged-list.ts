@@ -43,6 +43,10 @@ export class PagedList<Item extends { key: string }> {
     return found.slice(0, limit);
   }
 
+  async has(key: string) {
+    return (await this.read({ from: key, before: `${key}\0` })).length > 0;
+  }
+
   put(item: Item) {
     return this.replace(item.key, [item]);
   }

@@ -1,6 +1,8 @@
 import type { SyncRecord } from '@remanso/core/contracts';
 import type { Vault } from '../vault/vault';
 
+const PARAGRAPH_BREAK = '\n\n';
+
 const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
@@ -8,7 +10,11 @@ const isObject = (value: unknown): value is Record<string, unknown> =>
 function keepBoth(theirs: unknown, ours: unknown): unknown {
   if (typeof theirs === 'string' && typeof ours === 'string') {
     if (theirs.includes(ours)) return theirs;
-    return ours.includes(theirs) ? ours : `${theirs}\n\n${ours}`;
+    if (ours.includes(theirs)) return ours;
+    // A paragraph that neither side changed is kept once.
+    const kept = new Set(theirs.split(PARAGRAPH_BREAK));
+    const added = ours.split(PARAGRAPH_BREAK).filter((paragraph) => !kept.has(paragraph));
+    return [theirs, ...added].join(PARAGRAPH_BREAK);
   }
   if (Array.isArray(theirs) && Array.isArray(ours)) {
     return [...new Map([...theirs, ...ours].map((item: unknown) => [JSON.stringify(item), item])).values()];

@@ -39,7 +39,7 @@ export class RecordStore {
   /** Opening is slow on a phone, so ask for a screenful at a time. */
   async open<Kind extends RecordKind>(heads: RecordHead<Kind>[]): Promise<OpenRecord<Kind>[]> {
     const rows = await this.read((table) => table.rows(heads.map((head) => head.id)));
-    if (rows.includes(UNREADABLE)) this.askForCopies();
+    if (rows.includes(UNREADABLE) || rows.includes(undefined)) this.askForCopies();
     return heads.flatMap((head, index) => {
       const row = rows[index];
       if (!row || row === UNREADABLE) return { ...head, version: {}, state: 'unreadable' };
@@ -77,6 +77,7 @@ export class RecordStore {
       );
       visit(live, (index + 1) / batches.length);
     }
+    if (damaged > 0) this.askForCopies();
     return damaged;
   }
 
@@ -123,6 +124,7 @@ export class RecordStore {
     } catch (error) {
       if (!(error instanceof UnreadableError)) throw error;
       await repairLists(this.cache);
+      this.askForCopies();
       return attempt();
     }
   }

@@ -82,6 +82,10 @@ export class RecordTable {
     await this.parked.remove(keyOf(record));
   }
 
+  async isSettled(record: SyncRecord) {
+    return !(await this.outbox.has(keyOf(record))) && !(await this.parked.has(keyOf(record)));
+  }
+
   cursor() {
     return this.tx.get<Cursor>(CURSOR);
   }

@@ -29,11 +29,20 @@ export function openMember(userId: string, deviceKey: DataKey, ring: DataKey[]):
   const records = new RecordStore(cache, vault);
   const sync = new SyncLoop(async () => {
     if (await syncKeys(api, userId, vault)) void readAgain(['records']);
-    await syncProfile(api);
-    await syncRecords(records, api);
+    try {
+      await syncProfile(api);
+    } finally {
+      // A profile that cannot be sent or stored must not hold up the journal.
+      await syncRecords(records, api);
+    }
   });
 
-  const stopWaking = services().onWake(() => sync.soon());
+  const stopWaking = services().onWake(() => {
+    // Another browser tab shares the store, and its changes reach no listener here.
+    void readAgain(['records']);
+    void readAgain(SYNC_STATE_KEY);
+    sync.soon();
+  });
   const stopListening = records.subscribe(({ kinds, origin }) => {
     for (const kind of kinds) void readAgain(recordsKey(kind));
     void readAgain(SYNC_STATE_KEY);

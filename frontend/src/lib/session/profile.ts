@@ -29,7 +29,7 @@ async function update(change: (stored: StoredProfile) => StoredProfile) {
     const stored = await storedProfile.read();
     if (!stored || stored.profile.id !== useSession.getState().member?.userId) return null;
     const next = change(stored);
-    await storedProfile.write(next);
+    if (JSON.stringify(next) !== JSON.stringify(stored)) await storedProfile.write(next);
     return next;
   });
   if (updated) await showProfile(updated);
@@ -52,7 +52,7 @@ export async function syncProfile(api: ApiClient) {
   const fetchProfile = () => api.get<Profile>('/profile');
   const profile = await (Object.keys(sent).length === 0
     ? fetchProfile()
-    : // A refused change is dropped: it must not hold up the journal behind it.
+    : // A refused change is dropped: sending it again cannot help.
       api.patch<Profile>('/profile', sent).catch((error: unknown) => {
         if (error instanceof ApiError && error.isFinal) return fetchProfile();
         throw error;

@@ -10,27 +10,31 @@ export async function pullAll(store: RecordStore, server: SyncServer) {
   // Small writes, so that the screen and the member's own saves get their turns in between.
   const takeIn = async (records: SyncRecord[]) => {
     for (const batch of chunk(records, BATCH_SIZE))
-      await store.write('server', (table) => receive(table, store.vault, batch));
+      if (await store.write('server', (table) => receive(table, store.vault, batch))) return 'rewound';
+    return 'done';
   };
 
   for (let more = true; more;) {
     const cursor = await store.read((table) => table.cursor());
     const query: PullQuery = { after: cursor?.after ?? 0, lastId: cursor?.lastId };
     const page = await server.get<PullPage>('/records', query);
-    if (page.wasRewound) {
+
+    // A long history arrives oldest first, so a new device asks for the latest entries before it.
+    if (!cursor && page.more)
+      await takeIn(await server.get<SyncRecord[]>('/records/recent', { kind: 'entry', limit: BATCH_SIZE }));
+
+    // The server cannot tell that it was restored once another device has written `lastId` again.
+    if (page.wasRewound || (await takeIn(page.records)) === 'rewound') {
       await offerEverything(store);
       continue;
     }
     const last = page.records.at(-1);
     if (!last) return;
-
-    // A long history arrives oldest first, so a new device asks for the latest entries before it.
-    if (!cursor && page.more)
-      await takeIn(await server.get<SyncRecord[]>('/records/recent', { kind: 'entry', limit: BATCH_SIZE }));
-    await takeIn(page.records);
-    await store.write('server', async (table) =>
-      table.setCursor({ after: page.cursor, lastId: last.id, more: page.more }),
-    );
+    await store.write('server', async (table) => {
+      // Meanwhile another tab may have gone further, or a damaged row asked for everything again.
+      if ((await table.cursor())?.after === cursor?.after)
+        table.setCursor({ after: page.cursor, lastId: last.id, more: page.more });
+    });
     more = page.more;
   }
 }
