@@ -31,9 +31,16 @@ test.each([0, 1, 2, 3, 4, 5])(
   async (files) => {
     disk.files = new Map(Object.entries({ a: 'old', c: 'old' }));
     const changes = Object.entries({ a: 'new', b: 'new', c: null });
-    await expect((await launch(files)).write(changes)).rejects.toThrow('power');
-    expect(await (await launch(Infinity)).read(['a', 'b', 'c'])).toEqual(
-      files === 0 ? ['old', null, 'old'] : ['new', 'new', null],
-    );
+    const storage = await launch(files);
+    const [{ status }] = await Promise.allSettled([storage.write(changes)]);
+    expect(status).toBe(files === 0 ? 'rejected' : 'fulfilled');
+    const values = files === 0 ? ['old', null, 'old'] : ['new', 'new', null];
+
+    // While the disk stays full, everything can still be read.
+    expect(await storage.read(['a', 'b', 'c'])).toEqual(values);
+    expect(await (await launch(0)).read(['a', 'b', 'c'])).toEqual(values);
+
+    await (await launch(Infinity)).write([['d', 'later']]);
+    expect(['a', 'b', 'c'].map((key) => disk.files.get(key) ?? null)).toEqual(values);
   },
 );
