@@ -37,10 +37,13 @@ export const biometrics: Biometrics = {
     return result.success ? 'passed' : (ENDINGS[result.error] ?? 'failed');
   },
 
-  coverInSwitcher(isCovered) {
-    // Android has one flag for both the switcher and screenshots.
-    if (Platform.OS === 'android')
-      return isCovered ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+  async coverInSwitcher(isCovered) {
+    if (Platform.OS === 'android') {
+      // One flag serves the switcher and screenshots. A new window lacks it, and the library sets it
+      // again only after it was released.
+      await ScreenCapture.allowScreenCaptureAsync();
+      return isCovered ? ScreenCapture.preventScreenCaptureAsync() : undefined;
+    }
     return isCovered
       ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR)
       : ScreenCapture.disableAppSwitcherProtectionAsync();

@@ -19,7 +19,8 @@ function read({ granted, status }: Notifications.NotificationPermissionsStatus):
 
 export const notifier: Notifier = {
   async permission() {
-    await ensureChannel();
+    // Android lets a member silence the channel while the app's permission stays granted.
+    if ((await ensureChannel())?.importance === Notifications.AndroidImportance.NONE) return 'denied';
     const current = await Notifications.getPermissionsAsync();
     // Android reports "denied" before it has ever asked.
     return !current.granted && current.canAskAgain ? 'undecided' : read(current);

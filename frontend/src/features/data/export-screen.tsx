@@ -6,6 +6,7 @@ import { FailureNotice, Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
+import { whenUncovered } from '@/features/lock/lock';
 import { api } from '@/lib/api/client';
 import { localDateOf } from '@/lib/dates';
 import { services } from '@/lib/services';
@@ -24,6 +25,9 @@ function useExport() {
         api.get('/community/export').catch(() => null),
       ]);
       const { text, missing } = await buildExport(records, { profile, community }, setDone);
+      // A long export can end after the app has locked, or its session has ended.
+      await whenUncovered();
+      if (currentMember().records !== records) throw new Error('The member has signed out.');
       await services().files.share(`remanso-${localDateOf(new Date())}.json`, text);
       return { missing, reachedServer: isSynced && community !== null };
     },

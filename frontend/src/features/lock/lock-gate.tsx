@@ -1,26 +1,18 @@
 import { useEffect, type ReactNode } from 'react';
-import { AppState, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { PoolLight } from '@/components/pool';
 import { IsCovered } from '@/components/sheet';
-import { useSession } from '@/store/session';
+import { services } from '@/lib/services';
 import { GateScreen } from './gate-screen';
-import { followAppState, resetLock, useLock } from './lock';
+import { coversApp, useLock } from './lock';
 
 /** Sits above navigation. What it covers stays mounted, so a half-written note is there after unlocking. */
 export function LockGate({ children }: { children: ReactNode }) {
+  const isOn = useLock((lock) => lock.isOn);
   const isLocked = useLock((lock) => lock.isLocked);
-  const isCovered = useLock((lock) => lock.isLocked || lock.leftAt !== null);
+  const isCovered = useLock(coversApp);
 
-  useEffect(() => {
-    const appState = AppState.addEventListener('change', followAppState);
-    const stopFollowing = useSession.subscribe(({ member }, before) => {
-      if (member?.userId !== before.member?.userId) void resetLock(member?.userId);
-    });
-    return () => {
-      appState.remove();
-      stopFollowing();
-    };
-  }, []);
+  useEffect(() => void services().biometrics.coverInSwitcher(isOn), [isOn]);
 
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();

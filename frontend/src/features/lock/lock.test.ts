@@ -1,19 +1,26 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { provideServices } from '@/lib/services';
 import { useSession } from '@/store/session';
-import { confirmOwner, followAppState, resetLock, restoreLock, turnLock, useLock } from './lock';
+import {
+  confirmOwner,
+  followAppState,
+  resetLock,
+  restoreLock,
+  turnLock,
+  useLock,
+  whenUncovered,
+} from './lock';
 
-let security, prompt, coverInSwitcher, secrets;
+let security, prompt, secrets;
 const isLocked = () => useLock.getState().isLocked;
 
 beforeEach(async () => {
   vi.useFakeTimers({ toFake: ['Date', 'performance'] });
   security = { biometrics: 'ready', hasPasscode: true };
   prompt = vi.fn(async () => 'passed');
-  coverInSwitcher = vi.fn();
   secrets = new Map([['lock.luz', 'true']]);
   provideServices({
-    biometrics: { security: async () => security, prompt, coverInSwitcher },
+    biometrics: { security: async () => security, prompt },
     secrets: {
       get: async (name) => secrets.get(name) ?? null,
       set: (name, value) => secrets.set(name, value),
@@ -21,15 +28,15 @@ beforeEach(async () => {
     },
   });
   useSession.setState({ member: { userId: 'luz' } });
+  followAppState('active');
   await restoreLock('luz');
 });
 afterEach(() => vi.useRealTimers());
 
-test('a cold start is locked and covered, and cancelling leaves it so', async () => {
+test('a cold start is locked, and cancelling leaves it so', async () => {
   prompt.mockResolvedValue('cancelled');
   await confirmOwner();
   expect(isLocked()).toBe(true);
-  expect(coverInSwitcher).toHaveBeenLastCalledWith(true);
 });
 
 test.each([
@@ -90,3 +97,26 @@ test.each([true, false])(
     expect(useLock.getState()).toMatchObject({ isLocked: false, isOn: hasPasscode });
   },
 );
+
+test.each([
+  ['an unlock', confirmOwner],
+  ['a sign-in', () => resetLock('luz')],
+])('%s that finishes in the background does not leave the app open', async (_, open) => {
+  const opening = open();
+  followAppState('background');
+  await opening;
+  vi.advanceTimersByTime(60_000);
+  followAppState('active');
+  expect(isLocked()).toBe(true);
+});
+
+test('a share sheet waits for the gate to open', async () => {
+  const share = vi.fn();
+  const sharing = whenUncovered().then(share);
+  prompt.mockResolvedValueOnce('cancelled');
+  await confirmOwner();
+  expect(share).not.toHaveBeenCalled();
+  await confirmOwner();
+  await sharing;
+  expect(share).toHaveBeenCalled();
+});

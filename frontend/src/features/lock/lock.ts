@@ -21,15 +21,32 @@ const OPEN: LockState = { isOn: false, isLocked: false, leftAt: null, isPromptin
 
 export const useLock = create(() => OPEN);
 
+export const coversApp = ({ isLocked, leftAt }: LockState) => isLocked || leftAt !== null;
+
+/** For whatever the system draws above the gate, such as a share sheet. */
+export const whenUncovered = () =>
+  new Promise<void>((resolve) => {
+    if (!coversApp(useLock.getState())) return resolve();
+    const stop = useLock.subscribe((lock) => {
+      if (coversApp(lock)) return;
+      stop();
+      resolve();
+    });
+  });
+
+let isAway = false;
+
+/** An unlock or a sign-in can finish after the member has left. Their absence then counts from that moment. */
+const absenceFromNow = () => (isAway ? thisMoment() : null);
+
 function show(state: Partial<LockState> & Pick<LockState, 'isOn'>) {
-  useLock.setState({ ...OPEN, ...state });
-  return services().biometrics.coverInSwitcher(state.isOn);
+  useLock.setState({ ...OPEN, leftAt: state.isOn ? absenceFromNow() : null, ...state });
 }
 
 /** At a cold start, before anything is drawn. */
 export async function restoreLock(userId: string) {
   const isOn = (await storedLock(userId).read()) !== null;
-  await show({ isOn, isLocked: isOn });
+  show({ isOn, isLocked: isOn });
 }
 
 /** A fresh sign-in proves who is there. On a phone with no passcode it also ends the lock, which nothing else could open. */
@@ -37,10 +54,11 @@ export async function resetLock(signedInUserId?: string) {
   if (!signedInUserId) return show({ isOn: false });
   const stored = storedLock(signedInUserId);
   if (!(await services().biometrics.security()).hasPasscode) await stored.clear();
-  await show({ isOn: (await stored.read()) !== null });
+  show({ isOn: (await stored.read()) !== null });
 }
 
 export function followAppState(appState: AppStateStatus) {
+  if (appState !== 'inactive') isAway = appState === 'background';
   const { isOn, isLocked, leftAt, isPrompting } = useLock.getState();
   // The prompt itself sends the app to the background on Android, and makes it inactive on iOS.
   if (!isOn || (isPrompting && isLocked)) return;
@@ -52,7 +70,7 @@ export function followAppState(appState: AppStateStatus) {
 /** Asks for the device's biometrics or passcode. `unavailable` in a browser, and on a phone that has neither. */
 export async function confirmOwner(): Promise<'passed' | 'refused' | 'unavailable'> {
   const { biometrics } = services();
-  const { isPrompting, failures } = useLock.getState();
+  const { isLocked, isPrompting, failures } = useLock.getState();
   if (isPrompting) return 'refused';
   useLock.setState({ isPrompting: true });
   try {
@@ -63,7 +81,8 @@ export async function confirmOwner(): Promise<'passed' | 'refused' | 'unavailabl
       cancelLabel: t('common.cancel'),
       allowsPasscode: failures >= FAILURES_BEFORE_PASSCODE || security.biometrics !== 'ready',
     });
-    if (result === 'passed') useLock.setState({ failures: 0, isLocked: false });
+    if (result === 'passed')
+      useLock.setState({ failures: 0, isLocked: false, ...(isLocked && { leftAt: absenceFromNow() }) });
     if (result === 'failed') useLock.setState({ failures: failures + 1 });
     if (result === 'lockedOut') useLock.setState({ failures: FAILURES_BEFORE_PASSCODE });
     return result === 'passed' ? 'passed' : 'refused';
@@ -77,6 +96,6 @@ export async function turnLock(isOn: boolean) {
   if ((await confirmOwner()) !== 'passed') return false;
   const stored = storedLock(currentMember().userId);
   await (isOn ? stored.write(true) : stored.clear());
-  await show({ isOn });
+  show({ isOn });
   return true;
 }

@@ -33,16 +33,7 @@ function Rescheduler() {
     };
   }, [texts, member, reminderOn, reminderTime, language, timeZone]);
 
-  useEffect(() => {
-    const stopTaps = services().notifier.onTap(() => router.navigate('/'));
-    const stopFollowing = useSession.subscribe((session) => {
-      if (!session.member) void reschedule([]);
-    });
-    return () => {
-      stopTaps();
-      stopFollowing();
-    };
-  }, []);
+  useEffect(() => services().notifier.onTap(() => router.navigate('/')), []);
 
   return null;
 }

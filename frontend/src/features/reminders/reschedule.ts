@@ -34,7 +34,9 @@ export const reschedule = (known: ReminderText[]) =>
     if (!member || !profile) return notifier.cancel();
 
     const now = new Date();
-    const last = (await member.cache.get<Reminder[]>(PLAN))?.filter(({ at }) => at <= now.getTime()).at(-1);
+    // A plan that no longer opens must not keep reminders from being changed or turned off.
+    const earlier = await member.cache.get<Reminder[]>(PLAN).catch(() => undefined);
+    const last = earlier?.filter(({ at }) => at <= now.getTime()).at(-1);
     const isWanted = profile.reminderOn && (await notifier.permission()) === 'granted';
     const plan = isWanted
       ? planReminders({
@@ -46,6 +48,16 @@ export const reschedule = (known: ReminderText[]) =>
       : [];
 
     await notifier.cancel();
-    for (const { at, text } of plan) await notifier.schedule(new Date(at), text);
+    // iOS refuses a time that has just passed, which must not cost the days after it.
+    await Promise.allSettled(plan.map(({ at, text }) => notifier.schedule(new Date(at), text)));
     await member.cache.set(PLAN, last ? [last, ...plan] : plan);
   });
+
+/** From launch on, because a deletion can finish with no screen showing, or only at the next start. */
+export function silenceWhileSignedOut() {
+  const silence = () => {
+    if (!useSession.getState().member) void reschedule([]).catch(() => undefined);
+  };
+  silence();
+  useSession.subscribe(silence);
+}

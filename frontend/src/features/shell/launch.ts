@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 import { restoreLock } from '@/features/lock/lock';
+import { watchLock } from '@/features/lock/watch-lock';
+import { silenceWhileSignedOut } from '@/features/reminders/reschedule';
 import { watchContent } from '@/lib/content/updates';
 import { services } from '@/lib/services';
 import { resumeSession } from '@/lib/session/lifecycle';
@@ -20,6 +22,8 @@ export async function launch() {
     await resumeSession();
     const { member } = useSession.getState();
     if (member) await restoreLock(member.userId);
+    watchLock();
+    silenceWhileSignedOut();
     useLaunch.setState({ stage: 'ready' });
   } catch (error) {
     console.error(error);
