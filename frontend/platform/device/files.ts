@@ -7,12 +7,17 @@ import type { Files } from '@/lib/ports/files';
 /** Android closes the share sheet before the receiving app has read the file. */
 const READING_TIME_MS = Platform.OS === 'android' ? 60_000 : 0;
 
-const sharedFolder = () => new Directory(Paths.cache, 'shared');
+const SHARED = 'shared';
+/** Where the document picker puts its copy, on both systems. */
+const PICKED = 'DocumentPicker';
 
-/** Also run at launch, in case the app was closed while a file was being shared. */
-export function removeSharedFiles() {
-  if (sharedFolder().exists) sharedFolder().delete();
+function removeFolder(name: string) {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
 }
+
+/** For the launch, in case the app was closed during an export or an import. */
+export const removeSharedFiles = () => [SHARED, PICKED].forEach(removeFolder);
 
 let removal: ReturnType<typeof setTimeout> | undefined;
 
@@ -26,12 +31,12 @@ export const files: Files = {
   async share(name, text) {
     clearTimeout(removal);
     try {
-      const file = new File(sharedFolder(), name);
+      const file = new File(Paths.cache, SHARED, name);
       file.create({ intermediates: true, overwrite: true });
       file.write(text);
       await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
     } finally {
-      removal = setTimeout(removeSharedFiles, READING_TIME_MS);
+      removal = setTimeout(() => removeFolder(SHARED), READING_TIME_MS);
     }
   },
 };
