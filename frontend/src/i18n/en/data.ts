@@ -33,7 +33,7 @@ export const data = {
     },
     operator: {
       title: 'What the operator can see',
-      body: 'Whoever runs the server can see your e-mail, alias, country, settings and devices; each entry’s score, tags and time; which exercises and meals you did; when you sent messages, and whether one showed the Crisis card. Moderators and admins are shown none of this but your alias.',
+      body: 'Whoever runs the server can see your e-mail, alias, country, settings, devices and IP address; each entry’s score, tags and time; which exercises and meals you did; when you sent messages, and whether one showed the Crisis card. Moderators and admins are shown none of this but your alias.',
     },
     model: {
       title: 'What the AI model receives',

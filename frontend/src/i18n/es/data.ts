@@ -36,7 +36,7 @@ export const data: Catalogue['data'] = {
     },
     operator: {
       title: 'Lo que puede ver quien opera Remanso',
-      body: 'Quien administra el servidor puede ver tu correo, alias, país, ajustes y dispositivos; el ánimo, las etiquetas y la hora de cada registro; qué ejercicios y comidas hiciste; cuándo enviaste mensajes y si alguno mostró la tarjeta de crisis. De todo esto, el equipo de moderación y de contenido solo ve tu alias.',
+      body: 'Quien administra el servidor puede ver tu correo, alias, país, ajustes, dispositivos y dirección IP; el ánimo, las etiquetas y la hora de cada registro; qué ejercicios y comidas hiciste; cuándo enviaste mensajes y si alguno mostró la tarjeta de crisis. De todo esto, el equipo de moderación y de contenido solo ve tu alias.',
     },
     model: {
       title: 'Lo que recibe el modelo de IA',
