@@ -2,7 +2,6 @@ import type { PushResult, SyncRecord } from '@remanso/core/contracts';
 import type { RefusalCode } from '@remanso/core/refusals';
 import { includes, SYNC_LIMITS } from '@remanso/core/sync';
 import { ApiError } from '../api/api-error';
-import type { ApiClient } from '../api/client';
 import { UNREADABLE } from '../cache/sealed-cache';
 import type { RecordStore } from '../records/record-store';
 import { keyOf, partsOf, type RecordTable } from '../records/record-table';
