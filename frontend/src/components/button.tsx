@@ -19,6 +19,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isBusy?: boolean;
 }
 
+const Spinner = () => <ActivityIndicator aria-hidden color={colors.white} />;
+
 export function Button({
   label,
   look = 'action',
@@ -36,11 +38,7 @@ export function Button({
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${fill} ${className}`}
       {...props}
     >
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors.white} />
-      ) : (
-        icon && <Icon name={icon} tone={tone} />
-      )}
+      {isBusy ? <Spinner /> : icon && <Icon name={icon} tone={tone} />}
       <Text variant="strong" tone={tone} className="shrink text-center">
         {label}
       </Text>
@@ -53,17 +51,21 @@ export function IconButton({
   label,
   icon,
   look = 'plain',
+  isBusy,
+  disabled,
   className = '',
   ...props
-}: Omit<ButtonProps, 'isBusy'> & { icon: IconName }) {
+}: ButtonProps & { icon: IconName }) {
   const [fill, tone] = LOOKS[look];
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       className={`min-h-11 min-w-11 items-center justify-center rounded-full ${fill} ${className}`}
       {...props}
     >
-      <Icon name={icon} size={22} tone={look === 'plain' ? 'soft' : tone} />
+      {isBusy ? <Spinner /> : <Icon name={icon} size={22} tone={look === 'plain' ? 'soft' : tone} />}
     </Touchable>
   );
 }

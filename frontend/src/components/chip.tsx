@@ -3,7 +3,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface ChipProps extends Omit<TouchableProps, 'children'> {
+export interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   /** Given, the chip is a checkbox. Left out, it is a button. */
@@ -27,7 +27,7 @@ export function Chip({ label, icon, isOn, className = '', ...props }: ChipProps)
   );
 }
 
-interface ChoiceProps<Value> {
+export interface ChoiceProps<Value> {
   /** What is being chosen, for screen readers. */
   label: string;
   options: readonly Value[];
@@ -62,7 +62,12 @@ export function ChipChoice<Value extends string | number | null>({
   );
   if (!scrolls) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+    >
       {chips}
     </ScrollView>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useCountryNames } from '@/i18n/countries';
 import { useLanguage } from '@/store/settings';
-import { Input } from './field';
+import { SearchInput } from './field';
 import { Icon } from './icon';
 import { SelectField } from './select-field';
 import { Sheet, type SheetProps } from './sheet';
@@ -38,13 +38,7 @@ export function CountrySheet({
   };
   return (
     <Sheet title={t('common.country.choose')} scrolls={false} {...sheet}>
-      <Input
-        aria-label={t('common.country.search')}
-        placeholder={t('common.country.search')}
-        value={search}
-        onChangeText={setSearch}
-        autoCorrect={false}
-      />
+      <SearchInput label={t('common.country.search')} value={search} onChangeText={setSearch} />
       <FlatList
         data={countries.filter(
           ([code, name]) => foldForSearch(name).includes(sought) || code.toLowerCase() === sought,

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { localDateOf, localTimeOf } from '@/lib/dates';
 import type { DateTimeFieldProps } from './date-time-field';
-import { FieldError } from './field';
-import { Text, useFontClass } from './text';
+import { Labelled } from './field';
+import { useFontClass } from './text';
 
 /** The phone's picker draws nothing in a browser, which has one of its own. */
 export function DateTimeField({ label, mode, value, onChange, latest, error }: DateTimeFieldProps) {
@@ -17,10 +16,7 @@ export function DateTimeField({ label, mode, value, onChange, latest, error }: D
     if (!Number.isNaN(moment.getTime())) onChange(moment);
   };
   return (
-    <View className="gap-1.5">
-      <Text variant="label" tone="soft">
-        {label}
-      </Text>
+    <Labelled label={label} error={error}>
       <input
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -31,7 +27,6 @@ export function DateTimeField({ label, mode, value, onChange, latest, error }: D
         onChange={(event) => read(event.target.value)}
         className={`min-h-12 w-full min-w-0 rounded-control border border-line-input bg-raised-1 px-4 text-body text-ink [color-scheme:dark] ${useFontClass('regular')}`}
       />
-      <FieldError message={error} />
-    </View>
+    </Labelled>
   );
 }

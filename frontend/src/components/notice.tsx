@@ -5,6 +5,7 @@ import { failureKey } from '@/i18n/failures';
 import { useIsOnline } from '@/store/connection';
 import { Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   message: string;
@@ -20,9 +21,15 @@ export function Notice({
   tone = 'soft',
   children,
 }: NoticeProps) {
+  const isProblem = tone === 'problem';
+  useAnnouncement(isProblem && message);
   return (
     <View className="gap-2 rounded-control bg-raised-2 p-3">
-      <View role={tone === 'problem' ? 'alert' : 'status'} aria-live="polite" className="flex-row gap-2">
+      <View
+        role={isProblem ? 'alert' : 'status'}
+        aria-live={isProblem ? undefined : 'polite'}
+        className="flex-row gap-2"
+      >
         <Icon name={icon} tone={tone} />
         <Text variant="small" tone={tone} className="flex-1">
           {message}

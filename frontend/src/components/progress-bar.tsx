@@ -5,6 +5,7 @@ export function ProgressBar({ label, done }: { label: string; done: number }) {
   const percent = Math.round(done * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

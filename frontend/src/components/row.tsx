@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { CARD } from './card';
 import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -18,9 +19,7 @@ interface RowProps {
 export function Row({ icon, title, eyebrow, detail, onPress, children }: RowProps) {
   return (
     <Touchable onPress={onPress} className={`${CARD} flex-row items-center gap-3`}>
-      <View className="h-11 w-11 items-center justify-center rounded-control bg-raised-3">
-        <Icon name={icon} size={22} />
-      </View>
+      <IconTile name={icon} />
       <View className="flex-1">
         {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
         <Text variant="strong">{title}</Text>

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { FieldError } from './field';
+import { Labelled } from './field';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -14,10 +13,7 @@ interface SelectFieldProps {
 /** Looks like a field, and opens a picker. */
 export function SelectField({ label, shown, error, onPress }: SelectFieldProps) {
   return (
-    <View className="gap-1.5">
-      <Text variant="label" tone="soft">
-        {label}
-      </Text>
+    <Labelled label={label} error={error}>
       <Touchable
         aria-label={`${label}: ${shown}`}
         onPress={onPress}
@@ -26,7 +22,6 @@ export function SelectField({ label, shown, error, onPress }: SelectFieldProps) 
         <Text className="flex-1">{shown}</Text>
         <Icon name="chevron-down" size={18} />
       </Touchable>
-      <FieldError message={error} />
-    </View>
+    </Labelled>
   );
 }

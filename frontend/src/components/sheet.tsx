@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { HelpNow, openCrisis } from './help-now';
@@ -8,6 +8,14 @@ import { Text } from './text';
 
 /** True while something covers the app. Native modals draw above any cover, so they must hide themselves. */
 export const IsCovered = createContext(false);
+
+const CLOSING_MS = 300;
+
+/** For opening a sheet as another one closes. iOS drops a modal that is presented before the last has gone. */
+export function afterSheetCloses(open: () => void) {
+  if (Platform.OS === 'ios') setTimeout(open, CLOSING_MS);
+  else open();
+}
 
 export interface SheetProps {
   title: string;

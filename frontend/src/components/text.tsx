@@ -32,7 +32,7 @@ export type Tone = keyof typeof TONES;
 export const useFontClass = (weight: keyof typeof LATIN) =>
   (useLanguage() === 'zh' ? CHINESE : LATIN)[weight];
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
 }

@@ -1,11 +1,10 @@
 import { DELETE_WORD } from '@remanso/core/account';
 import type { DeletionRequest } from '@remanso/core/contracts';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { Point } from '@/components/explanations';
 import { FormField, useContractForm } from '@/components/form';
-import { Icon } from '@/components/icon';
 import { FailureNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
@@ -62,12 +61,7 @@ export function DeleteAccountScreen() {
       <Text tone="soft">{t('account.deletion.intro')}</Text>
       <Card className="gap-3">
         {EFFECTS.map(([icon, effect]) => (
-          <View key={effect} className="flex-row gap-3">
-            <Icon name={icon} tone="accent" />
-            <Text variant="small" tone="soft" className="flex-1">
-              {t(`account.deletion.effects.${effect}`)}
-            </Text>
-          </View>
+          <Point key={effect} icon={icon} text={t(`account.deletion.effects.${effect}`)} />
         ))}
       </Card>
       <FormField

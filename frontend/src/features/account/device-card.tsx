@@ -5,14 +5,15 @@ import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { IconTile } from '@/components/icon-tile';
 import { FailureNotice, Notice } from '@/components/notice';
 import { ConfirmSheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { api } from '@/lib/api/client';
 import { formatMoment } from '@/lib/dates';
+import { joinFacts } from '@/lib/join-facts';
 import { useLanguage } from '@/store/settings';
-import { IconTile } from './intro';
 import { useGuardedAction } from './use-guarded-action';
 import { useKeyStatus } from './use-key-status';
 
@@ -35,14 +36,14 @@ export function DeviceCard({ device, onSettled }: { device: Device; onSettled():
     onSuccess: (_, order) => showToast(t(`account.devices.${order}.done`)),
     onSettled,
   });
-  const name = [t(`account.devices.kinds.${device.kind}`), device.name].filter(Boolean).join(' · ');
+  const name = joinFacts(t(`account.devices.kinds.${device.kind}`), device.name);
   const when = (instant: string) => ({ when: formatMoment(language, 'dateAndTime', new Date(instant)) });
   const orders = ORDERS[device.state];
 
   return (
     <Card role="group" aria-label={name} className="gap-3">
       <View className="flex-row gap-3">
-        <IconTile name={device.kind === 'app' ? 'phone-portrait-outline' : 'globe-outline'} />
+        <IconTile tone="accent" name={device.kind === 'app' ? 'phone-portrait-outline' : 'globe-outline'} />
         <View className="flex-1 gap-1">
           <Text variant="strong">{name}</Text>
           {device.state === 'current' ? (
@@ -68,6 +69,7 @@ export function DeviceCard({ device, onSettled }: { device: Device; onSettled():
               look="quiet"
               label={t(`account.devices.${order}.action`)}
               disabled={action.isBusy}
+              isBusy={action.isBusy && action.input === order}
               onPress={() => setAsked(order)}
               className="max-w-full grow"
             />

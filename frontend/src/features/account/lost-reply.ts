@@ -1,4 +1,4 @@
-import { ApiError } from '@/lib/api/api-error';
+import { isFinalRefusal } from '@/lib/api/api-error';
 
 /**
  * For a step that spends its proof, such as a code. After a try that got no answer, a refusal may only mean
@@ -8,7 +8,7 @@ export function survivingLostReplies() {
   let mayHaveHappened = false;
   return async <Result>(send: () => Promise<Result>, recover: () => Promise<Result>) => {
     const result = await send().catch((error: unknown) => {
-      if (!(error instanceof ApiError && error.isFinal)) mayHaveHappened = true;
+      if (!isFinalRefusal(error)) mayHaveHappened = true;
       else if (mayHaveHappened) return recover().catch(() => Promise.reject(error));
       throw error;
     });

@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { FailureNotice } from '@/components/notice';
+import { CopyButton } from '@/components/copy-button';
 import { Text } from '@/components/text';
 import { recoveryCodeGroups } from '@/lib/vault/recovery-code';
 import type { DataKey } from '@/lib/vault/vault';
@@ -13,7 +10,6 @@ import { recoverySecretOf } from '@/lib/vault/wraps';
 export function RecoveryCodePanel({ dataKey }: { dataKey: DataKey }) {
   const { t } = useTranslation();
   const groups = recoveryCodeGroups(recoverySecretOf(dataKey));
-  const copy = useMutation({ mutationFn: () => setStringAsync(groups.join('-')) });
   // Spaced out, so that a screen reader spells the groups instead of pronouncing them.
   const spelled = groups.map((group) => [...group].join(' ')).join(', ');
   return (
@@ -33,13 +29,7 @@ export function RecoveryCodePanel({ dataKey }: { dataKey: DataKey }) {
           </Text>
         ))}
       </View>
-      <FailureNotice error={copy.error} />
-      <Button
-        look="quiet"
-        icon={copy.data ? 'checkmark' : 'copy-outline'}
-        label={t(copy.data ? 'common.copied' : 'common.copy')}
-        onPress={() => copy.mutate()}
-      />
+      <CopyButton text={groups.join('-')} />
     </Card>
   );
 }

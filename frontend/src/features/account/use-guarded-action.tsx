@@ -8,7 +8,7 @@ export function useGuardedAction<Input>(options: UseMutationOptions<unknown, Err
   const mustConfirm = action.isError && isRefusal(action.error, 'confirm_first');
   return {
     run: action.mutate,
-    reset: action.reset,
+    input: action.variables,
     isBusy: action.isPending,
     failure: mustConfirm ? null : action.error,
     confirmation: mustConfirm && (

@@ -1,25 +1,15 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/states';
 import { Text } from '@/components/text';
 import { CrisisCard } from '@/features/crisis/crisis-card';
 import { useContent } from '@/lib/content/use-content';
-import { checkRisk } from '@/lib/risk';
+import { useShowsRisk } from '@/lib/use-shows-risk';
 import { EmergencyCard } from './emergency-card';
 import { emergencyIn } from './emergency-signs';
 import { NothingHere } from './nothing-here';
 import { searchOver } from './search';
 import { SignalList } from './signal-list';
-
-/** Keeps its last answer while the next is worked out, so that the card holds still as the member types. */
-const useShowsRisk = (text: string) =>
-  useQuery({
-    queryKey: ['search-risk', text],
-    queryFn: () => checkRisk(text),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  }).data;
 
 /** Help comes first, and does not wait for the entries to load. */
 export function SearchResults({ text, onClear }: { text: string; onClear(): void }) {
@@ -31,7 +21,7 @@ export function SearchResults({ text, onClear }: { text: string; onClear(): void
   );
   const found = search(text);
   const emergency = emergencyIn(text);
-  const showsRisk = useShowsRisk(text);
+  const showsRisk = useShowsRisk(text, 0);
   return (
     <>
       {emergency && <EmergencyCard kind={emergency} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { joinFacts } from '@/lib/join-facts';
 
 const FILLS = ['bg-mood-1', 'bg-mood-2', 'bg-mood-3', 'bg-mood-4', 'bg-mood-5'];
 const SIGNS = ['leaf', 'water', 'moon', 'flower', 'cloud', 'sunny', 'sparkles'] as const;
@@ -38,7 +39,7 @@ export function Byline({ alias, unnamed, details, children }: BylineProps) {
       <View className="grow basis-[7rem]">
         <Text variant="strong">{alias ?? unnamed}</Text>
         <Text variant="small" tone="muted">
-          {details.filter(Boolean).join(' · ')}
+          {joinFacts(...details)}
         </Text>
       </View>
       {children}

@@ -2,7 +2,7 @@ import { COMMUNITY_LIMITS, TOPICS } from '@remanso/core/community';
 import type { PostedItem, StoryRequest } from '@remanso/core/contracts';
 import { LANGUAGES } from '@remanso/core/languages';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -16,34 +16,34 @@ import { Loading } from '@/components/states';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { CrisisCard } from '@/features/crisis/crisis-card';
+import { useKept, type Kept } from '@/lib/kept-values';
 import { useProfile } from '@/store/session';
 import { ComposerStatus } from './composer-status';
 import { CareOffer, SuspensionNotice } from './notices';
 import { QuestionSheet } from './question-sheet';
 import { useComposer } from './use-composer';
-import { useDraft, type Draft } from './use-draft';
 import { refreshCommunity, rememberStory } from './use-posts';
 
-function StoryForm({ draft, onPosted }: { draft: Draft<StoryRequest>; onPosted(story: PostedItem): void }) {
+function StoryForm({ draft, onPosted }: { draft: Kept<StoryRequest>; onPosted(story: PostedItem): void }) {
   const { t } = useTranslation();
   const profile = useProfile();
   const params = useLocalSearchParams();
   const scroller = useRef<ScrollView>(null);
   const [showsRisk, setShowsRisk] = useState(false);
-  const { form, send, canSend, question, isDraftKept, standing } = useComposer({
+  const { form, send, canSend, question, isUnkept, standing } = useComposer({
     path: '/community/stories',
     contract: (contracts) => contracts.storyRequest,
     draft,
     initial: { topic: TOPICS.find((topic) => topic === params.topic), language: profile.language },
     onPosted,
-    onRisk: useCallback(() => setShowsRisk(true), []),
+    onRisk: () => setShowsRisk(true),
   });
   const topic = useBoundField({ control: form.control, name: 'topic' });
   const language = useBoundField({ control: form.control, name: 'language' });
 
   const footer = (
     <>
-      <ComposerStatus failure={form.failure} isDraftKept={isDraftKept} />
+      <ComposerStatus failure={form.failure} isUnkept={isUnkept} />
       <Button
         label={t('community.compose.publish')}
         disabled={!canSend}
@@ -102,7 +102,7 @@ const showStory = ({ id }: PostedItem) => router.replace(`/story/${id}`);
 
 export function ComposeScreen() {
   const { t } = useTranslation();
-  const draft = useDraft<StoryRequest>('story').data;
+  const draft = useKept<StoryRequest>('community-draft.story');
   const [postedAtRisk, setPostedAtRisk] = useState<PostedItem>();
 
   const onPosted = (story: PostedItem) => {

@@ -3,7 +3,7 @@ import { FailureNotice, Notice, OfflineNotice } from '@/components/notice';
 import { isRefusal } from '@/lib/api/api-error';
 
 /** What stands in the way of sending, shown beside the send button. */
-export function ComposerStatus({ failure, isDraftKept }: { failure: unknown; isDraftKept: boolean }) {
+export function ComposerStatus({ failure, isUnkept }: { failure: unknown; isUnkept: boolean }) {
   const { t } = useTranslation();
   return (
     <>
@@ -13,7 +13,7 @@ export function ComposerStatus({ failure, isDraftKept }: { failure: unknown; isD
       ) : (
         <FailureNotice error={failure} />
       )}
-      {!isDraftKept && <Notice tone="caution" message={t('community.compose.draftUnsaved')} />}
+      {isUnkept && <Notice tone="caution" message={t('community.compose.draftUnsaved')} />}
     </>
   );
 }

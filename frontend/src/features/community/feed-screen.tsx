@@ -1,20 +1,21 @@
 import { TOPICS, type Topic } from '@remanso/core/community';
-import type { Language } from '@remanso/core/languages';
+import { LANGUAGES, type Language } from '@remanso/core/languages';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { Chip, ChipChoice } from '@/components/chip';
+import { EndlessList } from '@/components/endless-list';
+import { FilterChip } from '@/components/filter-chip';
 import { Icon } from '@/components/icon';
+import { LANGUAGE_NAMES } from '@/components/language-choice';
 import { OfflineNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useLanguage } from '@/store/settings';
-import { EndlessList } from './endless-list';
-import { LanguageFilter } from './language-filter';
 import { AuthorNotices, SuspensionNotice } from './notices';
 import { PostCard } from './post-card';
 import { RulesButton } from './rules';
@@ -46,6 +47,7 @@ export function FeedScreen() {
   const [language = ownLanguage, setLanguage] = useState<Language | null>();
   const feed = useFeed({ topic: topic ?? undefined, language: language ?? undefined });
   const standing = useStanding();
+  const refresh = () => Promise.all([feed.refresh(), standing.refetch()]);
   // A mouse cannot swipe, so at a desk the topics wrap.
   const isNarrow = useWindowDimensions().width < DESK_WIDTH;
 
@@ -67,13 +69,20 @@ export function FeedScreen() {
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <MyStoriesChip count={standing.data?.newReplyCount} />
-        <LanguageFilter value={language} onChange={setLanguage} />
+        <FilterChip<Language | null>
+          icon="language-outline"
+          label={t('community.feed.language')}
+          options={[...LANGUAGES, null]}
+          labelOf={(option) => (option ? LANGUAGE_NAMES[option] : t('community.feed.allLanguages'))}
+          value={language}
+          onChange={setLanguage}
+        />
         {/* A mouse or a screen reader cannot pull. */}
         <IconButton
           icon="refresh"
           label={t('community.feed.refresh')}
           disabled={feed.query.isRefetching}
-          onPress={() => void Promise.all([feed.refresh(), standing.refetch()])}
+          onPress={() => void refresh()}
           className="ml-auto"
         />
       </View>
@@ -106,7 +115,7 @@ export function FeedScreen() {
         />
         <OfflineNotice />
       </View>
-      <EndlessList key={topic} source={feed} header={header} empty={empty} onRefresh={standing.refetch}>
+      <EndlessList key={topic} query={feed.query} header={header} empty={empty} onRefresh={refresh}>
         {(story) => <PostCard isPreview post={story} />}
       </EndlessList>
     </Screen>

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ChipChoice } from '@/components/chip';
+import { EndlessList } from '@/components/endless-list';
 import { OfflineNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
-import { EndlessList } from './endless-list';
 import { CareOffer } from './notices';
 import { PostCard } from './post-card';
 import { useMyPosts } from './use-posts';
@@ -45,7 +45,7 @@ export function MyStoriesScreen() {
   );
   return (
     <Screen title={t('community.mine.title')} scrolls={false}>
-      <EndlessList source={posts} header={header} empty={empty}>
+      <EndlessList query={posts.query} onRefresh={posts.refresh} header={header} empty={empty}>
         {(post) => <PostCard isPreview post={post} />}
       </EndlessList>
     </Screen>

@@ -9,6 +9,7 @@ import { Chip } from '@/components/chip';
 import { FailureNotice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { joinFacts } from '@/lib/join-facts';
 import { Byline } from './byline';
 import { PostMenu } from './post-menu';
 import { ReviewNotice } from './review-notice';
@@ -37,7 +38,7 @@ function Reactions({ post, isPreview }: PostCardProps) {
       <View className="flex-row flex-wrap items-center gap-2">
         <Chip
           icon={isSupported ? 'heart' : 'heart-outline'}
-          label={[t('community.post.support'), supportCount].filter(Boolean).join(' · ')}
+          label={joinFacts(t('community.post.support'), supportCount)}
           isOn={isSupported}
           onPress={support.toggle}
         />

@@ -10,6 +10,7 @@ import { FailureNotice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { ConfirmSheet, Sheet } from '@/components/sheet';
+import { Loading } from '@/components/states';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { api } from '@/lib/api/client';
@@ -69,6 +70,8 @@ export function PostMenu({ post, onClose }: { post: CommunityPost; onClose(): vo
           />
           <Button look="quiet" label={t('common.cancel')} onPress={onClose} />
         </>
+      ) : isPending ? (
+        <Loading />
       ) : (
         <>
           <Row
@@ -83,7 +86,7 @@ export function PostMenu({ post, onClose }: { post: CommunityPost; onClose(): vo
                 <Chip
                   key={reason}
                   label={t(`community.reasons.${reason}`)}
-                  disabled={isPending}
+
                   onPress={() => act('report', t('community.menu.reportSent'), { reason })}
                 />
               ))}

@@ -1,20 +1,23 @@
 import type { CommunityPost, PostedItem, StoryReplyRequest } from '@remanso/core/contracts';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type FlatList } from 'react-native';
 import { Button } from '@/components/button';
+import { ALWAYS_DRAWN, EndlessList } from '@/components/endless-list';
 import { Screen } from '@/components/screen';
 import { EmptyState, Loaded } from '@/components/states';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
-import { ApiError } from '@/lib/api/api-error';
-import { EndlessList } from './endless-list';
+import { isFinalRefusal } from '@/lib/api/api-error';
+import { useKept } from '@/lib/kept-values';
 import { CareOffer } from './notices';
 import { PostCard } from './post-card';
 import { ReplyBox } from './reply-box';
-import { useDraft } from './use-draft';
-import { appendReply, useThread } from './use-posts';
+import { addReply, useThread } from './use-posts';
+
+/** Keeps the count of replies in view above the first of them. */
+const HEADING_PX = 24;
 
 function Unavailable() {
   const { t } = useTranslation();
@@ -46,22 +49,26 @@ export function ThreadScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { story: storyQuery, replies } = useThread(id);
-  const draft = useDraft<StoryReplyRequest>(`reply.${id}`).data;
+  const draft = useKept<StoryReplyRequest>(`community-draft.reply.${id}`);
   const list = useRef<FlatList<CommunityPost>>(null);
   const hasJustReplied = useRef(false);
+  const headerHeight = useRef(0);
   const [showsRisk, setShowsRisk] = useState(false);
-  const onRisk = useCallback(() => setShowsRisk(true), []);
 
-  const isUnavailable = storyQuery.error instanceof ApiError && storyQuery.error.isFinal;
+  const isUnavailable = isFinalRefusal(storyQuery.error);
   const offersCare =
     showsRisk || [storyQuery.data, ...(replies.query.data ?? [])].some((post) => post?.offersCare);
   const showCare = () => list.current?.scrollToOffset({ offset: 0 });
 
   const onPosted = (reply: PostedItem) => {
     Keyboard.dismiss();
+    // The end of a long thread may be neither loaded nor drawn, so there the reply goes right under the story.
+    const isLong = (replies.query.data?.length ?? 0) >= ALWAYS_DRAWN;
     if (reply.showsRisk) showCare();
+    else if (isLong)
+      list.current?.scrollToOffset({ offset: headerHeight.current - HEADING_PX, animated: false });
     else hasJustReplied.current = true;
-    appendReply(id, reply);
+    addReply(id, reply, isLong ? 'first' : 'last');
     showToast(t(reply.review ? 'community.thread.held' : 'community.thread.sent'));
   };
   const showOwnReply = (_width: number, height: number) => {
@@ -82,7 +89,7 @@ export function ThreadScreen() {
             takesReplies={takesReplies}
             draft={draft}
             onPosted={onPosted}
-            onRisk={onRisk}
+            onRisk={() => setShowsRisk(true)}
           />
         )
       }
@@ -94,12 +101,15 @@ export function ThreadScreen() {
           {(story) => (
             <EndlessList
               ref={list}
-              source={replies}
+              query={replies.query}
               onContentSizeChange={showOwnReply}
-              onRefresh={storyQuery.refetch}
+              onRefresh={() => Promise.all([replies.refresh(), storyQuery.refetch()])}
               empty={<NoReplies story={story} />}
               header={
-                <>
+                <View
+                  className="gap-3"
+                  onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
+                >
                   {offersCare && (
                     <View className="gap-2" onLayout={showCare}>
                       <CareOffer isUrgent={showsRisk} />
@@ -111,7 +121,7 @@ export function ThreadScreen() {
                       {t('community.post.replies', { count: story.replyCount })}
                     </Text>
                   )}
-                </>
+                </View>
               }
             >
               {(reply) => <PostCard post={reply} isByStoryAuthor={reply.alias === story.alias} />}

@@ -1,7 +1,7 @@
 import { soundsHurtful } from '@remanso/core/community/hurtful';
 import { findIdentifyingDetails } from '@remanso/core/community/identifying';
 import type { PostedItem, StoryReplyRequest } from '@remanso/core/contracts';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch, type DefaultValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
@@ -10,10 +10,11 @@ import { isRefusal } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import type { Contracts } from '@/lib/contracts';
 import { newId } from '@/lib/ids';
-import { checkRisk, prepareRiskCheck } from '@/lib/risk';
+import { useKeeper, type Kept } from '@/lib/kept-values';
+import { checkRisk } from '@/lib/risk';
+import { useShowsRisk } from '@/lib/use-shows-risk';
 import { useIsOnline } from '@/store/connection';
 import type { OpenQuestion, Question } from './question-sheet';
-import type { Draft } from './use-draft';
 import { useStanding } from './use-standing';
 
 const TYPING_PAUSE_MS = 1500;
@@ -21,10 +22,9 @@ const TYPING_PAUSE_MS = 1500;
 interface Options<Values> {
   path: string;
   contract(contracts: Contracts): ZodType<Values>;
-  draft: Draft<Values>;
+  draft: Kept<Values>;
   initial?: Partial<Values>;
   onPosted(post: PostedItem): void;
-  /** Must stay the same function between renders. */
   onRisk(): void;
 }
 
@@ -40,7 +40,7 @@ export function useComposer<Values extends StoryReplyRequest>({
   const standing = useStanding();
   const canSend = useIsOnline() && !standing.data?.isSuspended;
   const [question, setQuestion] = useState<OpenQuestion>();
-  const [isDraftKept, setIsDraftKept] = useState(true);
+  const { keep, isUnkept } = useKeeper<Values>(draft.name);
 
   const ask = (asked: Question) => {
     Keyboard.dismiss();
@@ -57,7 +57,7 @@ export function useComposer<Values extends StoryReplyRequest>({
 
   const form = useContractForm<Values>({
     contract,
-    initial: { id: newId(), body: '', ...initial, ...draft.saved } as DefaultValues<Values>,
+    initial: { id: newId(), body: '', ...initial, ...draft.value } as DefaultValues<Values>,
     async onSubmit(values) {
       const known = standing.data ?? (await standing.refetch({ throwOnError: true })).data;
       const needsRules = !known?.hasAcceptedRules;
@@ -79,35 +79,24 @@ export function useComposer<Values extends StoryReplyRequest>({
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) =>
-          void draft.save(values.body ? values : undefined).then(
-            () => setIsDraftKept(true),
-            () => setIsDraftKept(false),
-          ),
+        callback: ({ values }) => void keep(values.body ? values : undefined),
       }),
-    [draft, subscribe],
+    [keep, subscribe],
   );
 
   // The server checks what is posted. This covers words that never get there: too short, refused or offline.
   const body = useWatch({ control }).body ?? '';
-  const lookForRisk = useCallback(
-    () =>
-      void checkRisk(body).then(
-        (isAtRisk) => isAtRisk && onRisk(),
-        () => undefined,
-      ),
-    [body, onRisk],
-  );
-  useEffect(prepareRiskCheck, []);
+  const isUnsendableAtRisk = useShowsRisk(canSend ? '' : body, TYPING_PAUSE_MS);
   useEffect(() => {
-    if (canSend) return;
-    const timer = setTimeout(lookForRisk, TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [canSend, lookForRisk]);
+    if (isUnsendableAtRisk) onRisk();
+  }, [isUnsendableAtRisk, onRisk]);
 
   const send = () => {
-    lookForRisk();
+    checkRisk(body).then(
+      (isAtRisk) => isAtRisk && onRisk(),
+      () => undefined,
+    );
     form.submit();
   };
-  return { form, send, canSend, question, isDraftKept, standing: standing.data };
+  return { form, send, canSend, question, isUnkept, standing: standing.data };
 }

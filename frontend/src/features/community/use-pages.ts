@@ -42,4 +42,3 @@ export function usePages<Item extends { id: string }>({ queryKey, path, params, 
   };
   return { query, refresh };
 }
-export type PagedSource<Item extends { id: string }> = ReturnType<typeof usePages<Item>>;

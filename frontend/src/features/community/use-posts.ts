@@ -51,18 +51,15 @@ export function useThread(id: string) {
 /** Lets a thread open on the story that the member already has. */
 export const rememberStory = (story: CommunityPost) => queryClient.setQueryData(storyKey(story.id), story);
 
-/** Shows a member's reply at once, even when the pages before it have not loaded. */
-export function appendReply(storyId: string, reply: CommunityPost) {
-  queryClient.setQueryData<Pages<CommunityPost>>(
-    repliesKey(storyId),
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) =>
-          page === data.pages.at(-1) ? { ...page, items: [...page.items, reply] } : page,
-        ),
-      },
-  );
+/** Shows a member's reply at once, before or after those that have loaded. */
+export function addReply(storyId: string, reply: CommunityPost, place: 'first' | 'last') {
+  queryClient.setQueryData<Pages<CommunityPost>>(repliesKey(storyId), (data) => {
+    const target = data?.pages.at(place === 'first' ? 0 : -1);
+    if (!data || !target) return data;
+    const others = target.items.filter(({ id }) => id !== reply.id);
+    const items = place === 'first' ? [reply, ...others] : [...others, reply];
+    return { ...data, pages: data.pages.map((page) => (page === target ? { ...page, items } : page)) };
+  });
   void queryClient.invalidateQueries({
     queryKey: ['community'],
     predicate: ({ queryKey }) => !queryKey.includes('thread'),

@@ -1,7 +1,9 @@
 import { MEAL_SLOTS, type MealSlot } from '@remanso/core/content';
 import type { Meal, MealPlan } from '@remanso/core/contracts';
+import { shiftDay } from '@remanso/core/journal/calendar';
 import type { Translatable } from '@remanso/core/languages';
 import { localDateOf, localTimeOf } from '@/lib/dates';
+import { dayNumber } from '@/lib/day-number';
 
 export interface Following {
   planId: string;
@@ -18,16 +20,11 @@ const OFFERED_UNTIL: Record<MealSlot, string> = {
   dinner: '24:00',
 };
 
-// A date with no time parses as UTC, where every day is equally long, so the device's zone plays no part.
-const DAY_MS = 86_400_000;
-const daysSinceEpoch = (date: string) => Date.parse(date) / DAY_MS;
-
-export const dateOfDay = (startedOn: string, day: number) =>
-  new Date((daysSinceEpoch(startedOn) + day - 1) * DAY_MS).toISOString().slice(0, 10);
+export const dateOfDay = (startedOn: string, day: number) => shiftDay(startedOn, day - 1);
 
 /** Counts from 1, and on past the plan's end. Flying west can put the start in tomorrow, which is still day 1. */
 export const dayAt = (startedOn: string, now: Date) =>
-  Math.max(1, daysSinceEpoch(localDateOf(now)) - daysSinceEpoch(startedOn) + 1);
+  Math.max(1, dayNumber(localDateOf(now)) - dayNumber(startedOn) + 1);
 
 /** The plan that the member follows, unless it has ended or is no longer offered. */
 export const runningPlan = (plans: readonly MealPlan[], following: Following | null | undefined, now: Date) =>
@@ -49,7 +46,7 @@ export function nextMealOf(plan: MealPlan, day: number, eaten: readonly string[]
 /** For a member with no plan: a meal for this hour, from a menu that changes with the date. */
 export function mealIdea(plans: readonly MealPlan[], now: Date): Meal | undefined {
   const days = plans.flatMap((plan) => plan.days.map((_, index) => ({ plan, day: index + 1 })));
-  const menu = days[daysSinceEpoch(localDateOf(now)) % days.length];
+  const menu = days[dayNumber(localDateOf(now)) % days.length];
   const meals = menu ? mealsOf(menu.plan, menu.day) : [];
   return meals.find((meal) => isStillAhead(meal, now)) ?? meals.at(-1);
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { formatMoment } from '@/lib/dates';
+import { joinFacts } from '@/lib/join-facts';
 import { useLanguage } from '@/store/settings';
 import { Quote } from './quote';
 import { VerdictButton } from './verdict-button';
@@ -19,7 +20,7 @@ export function HistoryCard({ item: ruling }: { item: PastRuling }) {
       <View className="gap-2 md:flex-1">
         <Text variant="eyebrow">{t(`moderation.done.${action}`)}</Text>
         <Text variant="strong">
-          {[action !== 'review' && subject, t(`community.reasons.${reason}`)].filter(Boolean).join(' · ')}
+          {joinFacts(action !== 'review' && subject, t(`community.reasons.${reason}`))}
         </Text>
         {item && <Quote text={item.body} lines={6} />}
         <Text variant="small" tone="muted">

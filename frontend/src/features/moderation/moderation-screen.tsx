@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { ChipChoice } from '@/components/chip';
+import { EndlessList } from '@/components/endless-list';
 import { OfflineNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { StaffOnly } from '@/components/staff-only';
 import { EmptyState } from '@/components/states';
-import { EndlessList } from '@/features/community/endless-list';
 import { usePages } from '@/features/community/use-pages';
 import { refreshCommunity } from '@/features/community/use-posts';
 import { api } from '@/lib/api/client';
@@ -39,7 +39,7 @@ interface SectionListProps<Item> {
 
 function SectionList<Item extends { id: string }>({ section, path = section, Card }: SectionListProps<Item>) {
   const { t } = useTranslation();
-  const source = usePages<Item>({
+  const { query, refresh } = usePages<Item>({
     queryKey: ['community', 'moderation', section],
     path: `/moderation/${path}`,
   });
@@ -51,7 +51,7 @@ function SectionList<Item extends { id: string }>({ section, path = section, Car
     />
   );
   return (
-    <EndlessList source={source} empty={empty}>
+    <EndlessList query={query} onRefresh={refresh} empty={empty}>
       {(item) => <Card item={item} />}
     </EndlessList>
   );

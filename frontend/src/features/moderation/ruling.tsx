@@ -8,7 +8,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { refreshCommunity } from '@/features/community/use-posts';
-import { ApiError } from '@/lib/api/api-error';
+import { isFinalRefusal } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { useIsOnline } from '@/store/connection';
 import { Quote } from './quote';
@@ -40,7 +40,7 @@ function ReasonSheet({ label, action, path, about, version, onClose }: Ruling & 
     <Sheet title={label} onClose={onClose}>
       {about ? <Quote text={about} lines={2} /> : null}
       <FailureNotice error={error} />
-      {error instanceof ApiError && error.isFinal ? (
+      {isFinalRefusal(error) ? (
         <Button label={t('community.notice.dismiss')} onPress={onClose} />
       ) : (
         <>

@@ -4,16 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { CountryField } from '@/components/country-picker';
 import { LanguageChoice } from '@/components/language-choice';
+import { lazyPart } from '@/components/lazy';
 import { FailureNotice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { AccountSettings } from '@/features/account/account-settings';
 import { LockSettings } from '@/features/lock/lock-settings';
 import { ReminderSettings } from '@/features/reminders/reminder-settings';
 import { changeProfile } from '@/lib/session/profile';
 import { useProfile } from '@/store/session';
+
+const AccountSection = lazyPart<object>(
+  async () => (await import('@/features/account/screens')).AccountSection,
+);
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -54,7 +58,7 @@ export function SettingsScreen() {
           onPress={() => router.push('/settings/export')}
         />
       </Section>
-      <AccountSettings />
+      <AccountSection />
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '@/components/chip';
+import { CountrySheet } from '@/components/country-picker';
+import { EndlessList } from '@/components/endless-list';
 import { HelpNow } from '@/components/help-now';
-import { pagingProps } from '@/components/paging';
 import { Screen } from '@/components/screen';
-import { EmptyState, Loaded } from '@/components/states';
+import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { useProfile } from '@/store/session';
 import { FilterBar } from './filter-bar';
@@ -46,27 +47,33 @@ export function DirectoryScreen() {
   const [filters, setFilters] = useState<Filters>({ country, language });
   const change = (changes: Filters) => setFilters({ ...filters, ...changes });
   const directory = useDirectory(filters);
+  const [isPickingCountry, setIsPickingCountry] = useState(false);
 
+  const header = (
+    <>
+      <FilterBar filters={filters} onChange={change} onOtherCountry={() => setIsPickingCountry(true)} />
+      <Text variant="small" tone="muted">
+        {t('therapists.intro')}
+      </Text>
+    </>
+  );
   return (
     <Screen title={t('therapists.title')} scrolls={false}>
-      <FlatList
-        data={directory.data}
-        keyExtractor={(therapist) => therapist.id}
-        renderItem={({ item }) => <TherapistCard therapist={item} />}
-        contentContainerClassName="grow gap-3 pb-6"
-        {...pagingProps(directory)}
-        ListHeaderComponent={
-          <View className="gap-3">
-            <FilterBar filters={filters} onChange={change} />
-            <Text variant="small" tone="muted">
-              {t('therapists.intro')}
-            </Text>
-          </View>
-        }
-        ListEmptyComponent={
-          <Loaded query={directory}>{() => <NobodyFound filters={filters} onChange={change} />}</Loaded>
-        }
-      />
+      <EndlessList
+        query={directory}
+        header={header}
+        empty={<NobodyFound filters={filters} onChange={change} />}
+      >
+        {(therapist) => <TherapistCard therapist={therapist} />}
+      </EndlessList>
+      {/* Outside the list, because in a browser a list inside another does not scroll. */}
+      {isPickingCountry && (
+        <CountrySheet
+          value={filters.country ?? null}
+          onChange={(country) => change({ country })}
+          onClose={() => setIsPickingCountry(false)}
+        />
+      )}
     </Screen>
   );
 }

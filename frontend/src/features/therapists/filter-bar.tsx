@@ -1,10 +1,8 @@
 import { MEETING_WAYS, SPECIALTIES, SPOKEN_LANGUAGES } from '@remanso/core/therapists';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipChoice } from '@/components/chip';
-import { CountrySheet } from '@/components/country-picker';
-import { Sheet } from '@/components/sheet';
+import { FilterChip } from '@/components/filter-chip';
+import { afterSheetCloses } from '@/components/sheet';
 import { useCountryNames } from '@/i18n/countries';
 import { useProfile } from '@/store/session';
 import type { Filters } from './use-directory';
@@ -19,46 +17,33 @@ interface FilterProps<Value> {
 
 function Filter<Value extends string>({ name, options, labelOf, value, onChange }: FilterProps<Value>) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const title = t(`therapists.filters.${name}.label`);
-  const word = (option?: Value | null) => (option ? labelOf(option) : t(`therapists.filters.${name}.any`));
-  const choose = (option: Value | null) => {
-    setIsOpen(false);
-    onChange(option ?? undefined);
-  };
+  const label = t(`therapists.filters.${name}.label`);
   return (
-    <>
-      <Chip
-        role="button"
-        aria-checked={undefined}
-        aria-label={`${title}: ${word(value)}`}
-        icon="chevron-down"
-        label={value ? labelOf(value) : title}
-        isOn={value !== undefined}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <ChipChoice<Value | null>
-            label={title}
-            options={[null, ...options]}
-            labelOf={word}
-            value={value ?? null}
-            onChange={choose}
-          />
-        </Sheet>
-      )}
-    </>
+    <FilterChip<Value | null>
+      icon="chevron-down"
+      label={label}
+      shown={value ? undefined : label}
+      isOn={value !== undefined}
+      options={[null, ...options]}
+      labelOf={(option) => (option ? labelOf(option) : t(`therapists.filters.${name}.any`))}
+      value={value ?? null}
+      onChange={(option) => onChange(option ?? undefined)}
+    />
   );
 }
 
 const ELSEWHERE = 'elsewhere';
 
-export function FilterBar({ filters, onChange }: { filters: Filters; onChange(changes: Filters): void }) {
+interface FilterBarProps {
+  filters: Filters;
+  onChange(changes: Filters): void;
+  onOtherCountry(): void;
+}
+
+export function FilterBar({ filters, onChange, onOtherCountry }: FilterBarProps) {
   const { t } = useTranslation();
   const names = useCountryNames();
   const home = useProfile().country;
-  const [isPickingCountry, setIsPickingCountry] = useState(false);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Filter
@@ -68,7 +53,9 @@ export function FilterBar({ filters, onChange }: { filters: Filters; onChange(ch
           country === ELSEWHERE ? t('therapists.elsewhere') : (names[country] ?? country)
         }
         value={filters.country}
-        onChange={(country) => (country === ELSEWHERE ? setIsPickingCountry(true) : onChange({ country }))}
+        onChange={(country) =>
+          country === ELSEWHERE ? afterSheetCloses(onOtherCountry) : onChange({ country })
+        }
       />
       <Filter
         name="language"
@@ -91,13 +78,6 @@ export function FilterBar({ filters, onChange }: { filters: Filters; onChange(ch
         value={filters.modality}
         onChange={(modality) => onChange({ modality })}
       />
-      {isPickingCountry && (
-        <CountrySheet
-          value={filters.country ?? null}
-          onChange={(country) => onChange({ country })}
-          onClose={() => setIsPickingCountry(false)}
-        />
-      )}
     </View>
   );
 }

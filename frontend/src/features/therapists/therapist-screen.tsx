@@ -11,7 +11,7 @@ import { EmptyState, Loaded } from '@/components/states';
 import { Text } from '@/components/text';
 import { FallbackLabel, useReadContent } from '@/components/translated';
 import { useCountryNames } from '@/i18n/countries';
-import { ApiError } from '@/lib/api/api-error';
+import { isFinalRefusal } from '@/lib/api/api-error';
 import { formatMoment } from '@/lib/dates';
 import { useLanguage } from '@/store/settings';
 import { ContactButtons, contactsOf } from './contact-buttons';
@@ -80,7 +80,7 @@ function Listing({ therapist }: { therapist: ListedTherapist }) {
 export function TherapistScreen() {
   const { t } = useTranslation();
   const listing = useTherapist(useLocalSearchParams<{ id: string }>().id);
-  const isGone = listing.error instanceof ApiError && listing.error.isFinal;
+  const isGone = isFinalRefusal(listing.error);
   return (
     <Screen
       title={t('therapists.one')}

@@ -30,7 +30,6 @@ export const shell = {
     blocked: 'Blocked aliases',
     import: 'Import a journal',
     title: 'Settings',
-    detail: 'Language, privacy and your account',
     countryHint: 'Help now shows this country’s lines first.',
   },
   crash: {

@@ -32,7 +32,6 @@ export const shell: Catalogue['shell'] = {
     blocked: 'Alias bloqueados',
     import: 'Importar un diario',
     title: 'Ajustes',
-    detail: 'Idioma, privacidad y tu cuenta',
     countryHint: '«Ayuda ya» muestra las líneas de este país.',
   },
   crash: {

@@ -32,7 +32,6 @@ export const shell: Catalogue['shell'] = {
     blocked: '已屏蔽的化名',
     import: '导入日记',
     title: '设置',
-    detail: '语言、隐私和账号',
     countryHint: '“立即求助”会显示这里的热线。',
   },
   crash: {

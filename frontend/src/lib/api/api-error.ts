@@ -21,3 +21,5 @@ export class ApiError extends Error {
 
 export const isRefusal = (error: unknown, code: ApiError['code']) =>
   error instanceof ApiError && error.code === code;
+
+export const isFinalRefusal = (error: unknown) => error instanceof ApiError && error.isFinal;

@@ -1,5 +1,5 @@
 import type { KeysRequest, WrappedKey } from '@remanso/core/contracts';
-import { ApiError } from '../api/api-error';
+import { isFinalRefusal } from '../api/api-error';
 import type { ApiClient } from '../api/client';
 import { openBytes } from './box';
 import { changeHeldKeys, idsOf, type HeldKeys } from './held-keys';
@@ -24,7 +24,7 @@ export async function mergeRing(access: RingAccess, onServer: WrappedKey[]): Pro
     return (await takeIn(access, await deposit(access, held))).ring;
   } catch (error) {
     // A refused wrap must not shut a member out of keys they hold. The status makes sign-out warn them.
-    if (error instanceof ApiError && error.isFinal) return held.ring;
+    if (isFinalRefusal(error)) return held.ring;
     throw error;
   }
 }

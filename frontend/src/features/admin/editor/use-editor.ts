@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useContractForm } from '@/components/form';
+import { afterSheetCloses } from '@/components/sheet';
 import { showToast } from '@/components/toast';
 import { ApiError, isRefusal } from '@/lib/api/api-error';
 import { newId } from '@/lib/ids';
@@ -45,7 +46,7 @@ export function useEditor(kind: ContentKind, opened?: KeptItem) {
     if (!isRefusal(error, 'edit_conflict')) throw error;
     const theirs = await fetchItem(kind, clean.id);
     const { combined, overlaps } = combineEdits(clean, form.getValues(), theirs.item);
-    setConflict({
+    const found: Conflict = {
       theirChanges: differencesBetween(withStatus(kept), withStatus(theirs)),
       overlaps,
       onClose: () => setConflict(undefined),
@@ -56,7 +57,9 @@ export function useEditor(kind: ContentKind, opened?: KeptItem) {
         setConflict(undefined);
         if (keepsMine) showToast(t('admin.conflict.combined'));
       },
-    });
+    };
+    // A removal or a withdrawal is asked for in a sheet of its own.
+    afterSheetCloses(() => setConflict(found));
   }
 
   function finish(message: string) {

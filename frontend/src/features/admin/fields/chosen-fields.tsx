@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipChoice } from '@/components/chip';
 import { CountryField, CountrySheet } from '@/components/country-picker';
-import { FieldError } from '@/components/field';
+import { Labelled } from '@/components/field';
 import { Text } from '@/components/text';
 import { Checkbox, Switch } from '@/components/toggles';
 import { formatLocal, localDateOf } from '@/lib/dates';
@@ -12,25 +12,13 @@ import { wordChoice } from '../wording';
 import type { SpecProps } from './field-spec';
 import { useField } from './use-field';
 
-function Labelled({ label, error, children }: { label: string; error?: string; children: ReactNode }) {
-  return (
-    <View role="group" aria-label={label} className="gap-1.5">
-      <Text variant="label" tone="soft">
-        {label}
-      </Text>
-      {children}
-      <FieldError message={error} />
-    </View>
-  );
-}
-
 const without = (chosen: string[], option: string) => chosen.filter((other) => other !== option);
 
 export function ChoiceField({ spec, label, ...bound }: SpecProps<'choice'>) {
   const { t } = useTranslation();
   const { value, onChange, error } = useField(bound);
   return (
-    <Labelled label={label} error={error}>
+    <Labelled role="group" aria-label={label} label={label} error={error}>
       <ChipChoice<string>
         label={label}
         options={spec.options}
@@ -47,7 +35,7 @@ export function ChoicesField({ spec, label, ...bound }: SpecProps<'choices'>) {
   const { value, onChange, error } = useField(bound);
   const chosen: string[] = value;
   return (
-    <Labelled label={label} error={error}>
+    <Labelled role="group" aria-label={label} label={label} error={error}>
       <View className="flex-row flex-wrap gap-2">
         {[...new Set([...spec.options, ...chosen])].map((option) => (
           <Chip
@@ -73,7 +61,7 @@ export function CountriesField({ label, ...bound }: SpecProps<'countries'>) {
   const [isAdding, setIsAdding] = useState(false);
   const chosen: string[] = value;
   return (
-    <Labelled label={label} error={error}>
+    <Labelled role="group" aria-label={label} label={label} error={error}>
       <View className="flex-row flex-wrap gap-2">
         {chosen.map((country) => (
           <Chip
@@ -109,7 +97,7 @@ export function ConfirmationField({ label, ...bound }: SpecProps<'confirmation'>
   const today = localDateOf(new Date());
   const [earlier] = useState(value === today ? null : value);
   return (
-    <Labelled label={label} error={error}>
+    <Labelled role="group" aria-label={label} label={label} error={error}>
       <Text tone={value ? 'ink' : 'caution'}>
         {value
           ? t('admin.confirmation.on', { date: formatLocal(language, 'date', value) })

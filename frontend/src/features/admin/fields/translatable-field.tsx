@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language, type Translatable } from '@remanso/core/languages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Counter, FieldError, Input } from '@/components/field';
+import { Counter, FieldError, Input, Labelled } from '@/components/field';
 import { Text } from '@/components/text';
 import { missingLanguages } from '../missing-languages';
 import type { SpecProps } from './field-spec';
@@ -25,10 +25,7 @@ export function TranslatableField({
   };
 
   return (
-    <View className="gap-1.5">
-      <Text variant="label" tone="soft">
-        {label}
-      </Text>
+    <Labelled label={label}>
       <View className="gap-2 md:flex-row md:gap-4">
         {LANGUAGES.map((language) => {
           const name = t(`crisis.languages.${language}`);
@@ -55,6 +52,6 @@ export function TranslatableField({
           );
         })}
       </View>
-    </View>
+    </Labelled>
   );
 }

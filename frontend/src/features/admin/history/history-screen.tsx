@@ -3,11 +3,11 @@ import type { AuditEntry, AuditSubject } from '@remanso/core/contracts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { ChipChoice } from '@/components/chip';
-import { pagingProps } from '@/components/paging';
+import { EndlessList } from '@/components/endless-list';
 import { Screen } from '@/components/screen';
-import { EmptyState, Loaded } from '@/components/states';
+import { EmptyState } from '@/components/states';
 import { useHistory } from '../admin-api';
 import { useRouteKind } from '../kinds';
 import { ChangeCard } from './change-card';
@@ -41,19 +41,13 @@ export function HistoryScreen() {
           />
         </View>
       )}
-      <Loaded query={history}>
-        {(entries) => (
-          <FlatList
-            tabIndex={0}
-            data={entries}
-            keyExtractor={(entry) => String(entry.id)}
-            renderItem={({ item }) => <ChangeCard entry={item} canRestore={isStillRemoved(item, entries)} />}
-            contentContainerClassName="grow gap-3 pb-6"
-            {...pagingProps(history)}
-            ListEmptyComponent={<EmptyState icon="time-outline" title={t('admin.history.empty')} />}
-          />
-        )}
-      </Loaded>
+      <EndlessList
+        key={subject}
+        query={history}
+        empty={<EmptyState icon="time-outline" title={t('admin.history.empty')} />}
+      >
+        {(entry) => <ChangeCard entry={entry} canRestore={isStillRemoved(entry, history.data ?? [])} />}
+      </EndlessList>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Button } from '@/components/button';
 import { ChipChoice } from '@/components/chip';
-import { Input } from '@/components/field';
+import { SearchInput } from '@/components/field';
 import { Screen } from '@/components/screen';
 import { EmptyState, Loaded } from '@/components/states';
 import { useLanguage } from '@/store/settings';
@@ -43,14 +43,7 @@ function ItemList({ kind, items }: { kind: ContentKind; items: KeptItem[] }) {
   );
   return (
     <View className="flex-1 gap-3">
-      <Input
-        aria-label={t('admin.list.search')}
-        placeholder={t('admin.list.search')}
-        value={search}
-        onChangeText={setSearch}
-        autoCorrect={false}
-        enterKeyHint="search"
-      />
+      <SearchInput label={t('admin.list.search')} value={search} onChangeText={setSearch} />
       <ChipChoice<Need | null>
         scrolls
         label={t('admin.list.show')}

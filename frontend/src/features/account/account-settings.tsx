@@ -1,3 +1,0 @@
-import { lazyPart } from '@/components/lazy';
-
-export const AccountSettings = lazyPart<object>(async () => (await import('./screens')).AccountSection);
