@@ -59,6 +59,13 @@ test('a member widens an empty search, reads a license and gets in touch', async
   await expect(page.getByText(therapists.empty.title)).toBeVisible();
   await expect(button(page, common.helpNow)).toHaveCount(2);
 
+  await page.getByRole('button', { name: /^Country:/ }).click();
+  await page.getByRole('radio', { name: therapists.elsewhere }).click();
+  await button(page, 'Albania').hover();
+  await page.mouse.wheel(0, 600);
+  await expect(button(page, 'Bahamas')).toBeInViewport();
+  await button(page, common.close).click();
+
   await button(page, 'Any language').click();
   await expect(row(page, 'Dani Inventado')).toContainText('90,000–150,000 COP');
   await row(page, 'Dani Inventado').click();

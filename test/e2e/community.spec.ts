@@ -131,3 +131,16 @@ test('a reader supports, replies after being offline, thinks again, and blocks',
   await button(page, `Unblock ${author.alias}`).click();
   await expect(page.getByText(community.blocks.emptyTitle)).toBeVisible();
 });
+
+test('a reply to a thread of several pages is in view once it is sent', async ({ page }) => {
+  const [author] = await Promise.all([newNeighbour(), signInAsNew(page)]);
+  const { body: story } = await author.tell();
+  for (let count = 1; count <= 45; count++) await author.reply(story, `An earlier word, number ${count}.`);
+  await page.goto(`/story/${story.id}`);
+  await expect(cardWith(page, 'number 1.')).toBeVisible();
+
+  await field(page, community.thread.placeholder).fill('I read every word.');
+  await button(page, common.send).click();
+  await expect(screen(page).getByRole('heading', { name: '46 replies' })).toBeVisible();
+  await expect(cardWith(page, 'I read every word.')).toBeInViewport();
+});

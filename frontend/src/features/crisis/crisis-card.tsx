@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { openCrisis } from '@/components/help-now';
 import { Text } from '@/components/text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { useIsSignedIn } from '@/store/session';
 import { FirstLines } from './first-lines';
 
@@ -18,12 +18,7 @@ export function CrisisCard({ quiet }: CrisisCardProps) {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const title = t(quiet ? 'crisis.card.quietTitle' : 'crisis.card.title');
-
-  // A browser reads out the alert role by itself. Phones have to be told.
-  const announcement = t('crisis.card.announcement', { title });
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(t('crisis.card.announcement', { title }));
 
   return (
     <View

@@ -6,8 +6,9 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useCountryNames } from '@/i18n/countries';
 import { useHotlines } from '@/lib/content/use-hotlines';
+import { joinFacts } from '@/lib/join-facts';
 import { useSettings } from '@/store/settings';
-import { CHANNEL_ICONS, joinFacts, useLineWords } from './line-words';
+import { CHANNEL_ICONS, useLineWords } from './line-words';
 import { useDial } from './use-dial';
 
 /** The best hotline for this member and their emergency number, each one tap from dialling. */

@@ -5,7 +5,8 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { FallbackLabel } from '@/components/translated';
-import { CHANNEL_ICONS, joinFacts, useLineWords } from './line-words';
+import { joinFacts } from '@/lib/join-facts';
+import { CHANNEL_ICONS, useLineWords } from './line-words';
 import { useDial } from './use-dial';
 
 /** One service. The whole top of the card dials; its text and WhatsApp numbers follow. */

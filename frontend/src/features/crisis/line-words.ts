@@ -4,8 +4,6 @@ import { useReadContent } from '@/components/translated';
 
 export const CHANNEL_ICONS = { call: 'call', sms: 'chatbubble', whatsapp: 'logo-whatsapp' } as const;
 
-export const joinFacts = (...facts: (string | null | undefined)[]) => facts.filter(Boolean).join(' · ');
-
 /** What there is to say about a line, in the member's language. */
 export function useLineWords() {
   const { t } = useTranslation();

@@ -1,8 +1,7 @@
 import { hotlineLink, type Reachable } from '@remanso/core/hotlines';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
+import { CopyButton } from '@/components/copy-button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { services } from '@/lib/services';
@@ -21,8 +20,6 @@ export function useDial() {
 
 function NumberSheet({ target, onClose }: { target: Reachable; onClose(): void }) {
   const { t } = useTranslation();
-  const [isCopied, setIsCopied] = useState(false);
-  const copy = () => void setStringAsync(target.phone).then(setIsCopied, () => setIsCopied(false));
   return (
     <Sheet title={t(`crisis.byHand.${target.channel}.title`)} offersHelp={false} onClose={onClose}>
       <Text tone="soft">{t(`crisis.byHand.${target.channel}.detail`)}</Text>
@@ -34,12 +31,7 @@ function NumberSheet({ target, onClose }: { target: Reachable; onClose(): void }
           {t('crisis.byHand.message', { message: target.smsKeyword })}
         </Text>
       ) : null}
-      <Button
-        aria-live="polite"
-        icon={isCopied ? 'checkmark' : 'copy-outline'}
-        label={t(isCopied ? 'common.copied' : 'common.copy')}
-        onPress={copy}
-      />
+      <CopyButton look="action" text={target.phone} />
     </Sheet>
   );
 }

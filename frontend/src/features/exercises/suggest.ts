@@ -1,13 +1,13 @@
 import type { ExerciseCategory } from '@remanso/core/content';
 import type { Exercise, RecordFields } from '@remanso/core/contracts';
 import type { MoodScore } from '@remanso/core/journal';
+import { dayNumber } from '@/lib/day-number';
 
 type Mood = 'low' | 'middling' | 'good';
 type Time = 'morning' | 'day' | 'evening' | 'night';
 
 /** How long an exercise that was done stands back for others. */
 const REST_DAYS = 7;
-const DAY_MS = 86_400_000;
 
 /** Someone who feels low is offered something that asks little, and is not told to be grateful. */
 const FOR_MOOD: Record<Mood, Record<ExerciseCategory, number>> = {
@@ -34,7 +34,7 @@ const OWN_TIMES: Record<string, Time[]> = {
   'when-panic-rises': [],
 };
 
-export interface Circumstances {
+interface Circumstances {
   hour: number;
   today: string;
   /** The scores of the last few days, newest first. */
@@ -53,8 +53,6 @@ function moodOf([latest = 3, before = latest]: MoodScore[]): Mood {
   if (latest <= 2) return 'low';
   return latest >= 4 && before > 2 ? 'good' : 'middling';
 }
-
-const dayNumber = (localDate: string) => Date.parse(localDate) / DAY_MS;
 
 /** The same circumstances give the same answer. Among those that fit about equally, the day picks. */
 export function suggestExercise(exercises: Exercise[], { hour, today, scores, sessions }: Circumstances) {

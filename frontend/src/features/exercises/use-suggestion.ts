@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns/subDays';
+import { shiftDay } from '@remanso/core/journal/calendar';
 import { useContent } from '@/lib/content/use-content';
 import { localDateOf } from '@/lib/dates';
 import { useRecordQuery } from '@/lib/records/use-records';
@@ -17,10 +17,11 @@ export function useSuggestion() {
   const sessions = useNewest('exerciseSession', 50);
   if (!exercises.data || entries.isPending || sessions.isPending) return undefined;
 
-  const since = localDateOf(subDays(now, 2));
+  const today = localDateOf(now);
+  const since = shiftDay(today, -2);
   return suggestExercise(exercises.data, {
     hour: now.getHours(),
-    today: localDateOf(now),
+    today,
     scores: (entries.data ?? []).filter(({ localDate }) => localDate >= since).map(({ score }) => score),
     sessions: sessions.data ?? [],
   });

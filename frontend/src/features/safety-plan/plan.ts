@@ -13,7 +13,7 @@ export const PLAN_STEPS = [
 export type PlanStep = (typeof PLAN_STEPS)[number];
 
 const CONTACT_STEPS = ['distractions', 'people', 'professionals'] as const;
-export type ContactStep = (typeof CONTACT_STEPS)[number];
+type ContactStep = (typeof CONTACT_STEPS)[number];
 export const hasContacts = (step: PlanStep): step is ContactStep =>
   CONTACT_STEPS.some((some) => some === step);
 

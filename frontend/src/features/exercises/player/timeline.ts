@@ -4,7 +4,7 @@ import type { Translatable } from '@remanso/core/languages';
 export type Script = Pick<Exercise, 'minutes' | 'pattern' | 'steps'>;
 
 export const BREATH = ['in', 'hold', 'out'] as const;
-export type Phase = 'settle' | (typeof BREATH)[number];
+type Phase = 'settle' | (typeof BREATH)[number];
 
 /** A moment to get ready, so that the first breath in is not half over before it has been read. */
 const SETTLE_SECONDS = 3;
