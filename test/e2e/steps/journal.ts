@@ -7,6 +7,8 @@ export async function writeEntry(page, { mood = 'Good', note = '', tags = [] }) 
   for (const name of tags) await page.getByRole('checkbox', { name }).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('tablist')).toBeVisible();
+  // The address follows the screen a moment later, and a reload before then would open the form again.
+  await expect(page).not.toHaveURL(/\/entry/);
 }
 
 /** On the Import screen. */
