@@ -28,7 +28,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// jest-expo has no stand-in for Android's notification channels.
+// jest-expo has no stand-ins for Android's date picker and notification channels.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationChannelAsync: async () => null,
