@@ -34,7 +34,8 @@ export function useChat() {
 
   async function keepDraft() {
     const text = draft.trim();
-    const showsRisk = await checkRisk(text);
+    // If the phrase lists never loaded, the server's own check is the member's only way to the card.
+    const showsRisk = await checkRisk(text).catch(() => false);
     const id = conversationId ?? (await startConversation(text));
     choose({ conversationId: id });
     const question = await saveQuestion(id, text, showsRisk);
