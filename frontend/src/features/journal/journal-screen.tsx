@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { Chip, ChipChoice } from '@/components/chip';
+import { pagingProps } from '@/components/paging';
 import { Screen } from '@/components/screen';
 import { EmptyState, Loaded } from '@/components/states';
 import { Text } from '@/components/text';
@@ -73,7 +74,7 @@ export function JournalScreen() {
       </View>
       <EntryList
         data={pages.data}
-        onEndReached={() => void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false }))}
+        {...pagingProps(pages)}
         ListHeaderComponent={
           <View className="gap-3">
             <SyncStatus />

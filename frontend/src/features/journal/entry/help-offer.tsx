@@ -1,11 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { goBack, Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { CrisisCard } from '@/features/crisis/crisis-card';
-import { checkRisk, prepareRiskCheck } from '@/lib/risk';
-import { useSettled } from '@/lib/use-settled';
+import { useShowsRisk } from '@/lib/use-shows-risk';
 
 const TYPING_PAUSE_MS = 800;
 
@@ -23,12 +22,9 @@ function HelpOffer() {
 
 /** Once offered, help stays for as long as the form is open, so that it does not come and go with each word. */
 export function HelpWhileWriting({ note }: { note: string }) {
-  const settled = useSettled(note, TYPING_PAUSE_MS);
+  const showsRisk = useShowsRisk(note, TYPING_PAUSE_MS);
   const [isOffered, setIsOffered] = useState(false);
-  useEffect(() => void prepareRiskCheck(), []);
-  useEffect(() => {
-    if (settled && !isOffered) checkRisk(settled).then(setIsOffered, () => undefined);
-  }, [settled, isOffered]);
+  if (showsRisk && !isOffered) setIsOffered(true);
   return isOffered ? <HelpOffer /> : null;
 }
 

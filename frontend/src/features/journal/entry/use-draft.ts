@@ -1,8 +1,8 @@
 import type { Version } from '@remanso/core/sync';
 import { useQuery } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { readKept, useKeeper } from '@/lib/kept-values';
 import { queryClient } from '@/lib/query-client';
-import { currentMember } from '@/store/session';
 import type { Entry, EntryValues } from './entry-rules';
 
 /** What the member has changed and not yet saved. */
@@ -15,11 +15,7 @@ export interface Draft extends Partial<Omit<EntryValues, 'moment'>> {
 const nameOf = (entryId = 'new') => `entry-draft.${entryId}`;
 const HAS_DRAFT = ['has-entry-draft'];
 
-export const readDraft = async (entryId?: string) =>
-  (await currentMember()
-    .cache.get<Draft>(nameOf(entryId))
-    // A draft that does not open must not keep anyone from writing.
-    .catch(() => null)) ?? null;
+export const readDraft = async (entryId?: string) => (await readKept<Draft>(nameOf(entryId))) ?? null;
 
 /** Whether a new entry was begun and not saved. */
 export const useHasWaitingDraft = () =>
@@ -28,28 +24,16 @@ export const useHasWaitingDraft = () =>
 /** The form's changes, kept sealed on the device as they are made, so that closing the app loses none. */
 export function useDraft(entry: Entry | undefined, first: Draft) {
   const [draft, setDraft] = useState(first);
-  const [isUnkept, setIsUnkept] = useState(false);
-  const newest = useRef<Draft>(undefined);
+  const keeper = useKeeper<Draft>(nameOf(entry?.id));
 
   async function keep(next?: Draft) {
-    newest.current = next;
-    try {
-      // When typing outruns the disk, only the newest of the waiting drafts is written.
-      await currentMember().cache.transaction(async (tx) => {
-        if (newest.current === next) tx.set(nameOf(entry?.id), next);
-      });
-      if (newest.current !== next) return;
-      if (!entry) queryClient.setQueryData(HAS_DRAFT, next !== undefined);
-      setIsUnkept(false);
-    } catch {
-      setIsUnkept(next !== undefined);
-    }
+    if ((await keeper.keep(next)) && !entry) queryClient.setQueryData(HAS_DRAFT, next !== undefined);
   }
 
   return {
     draft,
     /** The device refused the draft, so leaving now would lose it. */
-    isUnkept,
+    isUnkept: keeper.isUnkept,
     change(change: Draft) {
       const next = { basedOn: entry?.version, ...draft, ...change };
       setDraft(next);

@@ -7,7 +7,7 @@ import { useLanguage } from '@/store/settings';
 import { useTallyWords } from './use-tally-words';
 
 /** A day that has entries, and where it is drawn. */
-export interface DrawnDay {
+interface DrawnDay {
   day: string;
   tally: Tally;
   x: number;

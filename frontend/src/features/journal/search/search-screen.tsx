@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Input } from '@/components/field';
+import { SearchInput } from '@/components/field';
 import { Screen } from '@/components/screen';
 import { EmptyState, FailureState, Loading } from '@/components/states';
 import { Text } from '@/components/text';
@@ -30,11 +30,8 @@ export function SearchScreen() {
   const count = results.found.length;
   return (
     <Screen title={t('journal.search.title')} scrolls={false}>
-      <Input
-        aria-label={t('journal.search.words')}
-        placeholder={t('journal.search.words')}
-        enterKeyHint="search"
-        autoCorrect={false}
+      <SearchInput
+        label={t('journal.search.words')}
         value={search.text}
         onChangeText={(text) => setSearch({ ...search, text })}
         className="mb-2"
