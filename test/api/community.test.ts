@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { forgetMember } from '@remanso/backend/community/forget-member';
 import { COMMUNITY_LIMITS } from '@remanso/core/community';
 import { expect, test } from 'vitest';
 import { tablesAsText } from '../support/database-text';
@@ -8,11 +7,7 @@ import { communityServer, idsOf, times } from './community';
 const server = await communityServer();
 const { join, crowd } = server;
 const everythingStored = async () => JSON.stringify(await tablesAsText(server.sql));
-const deleteAccount = ({ account }) =>
-  server.database.transaction(async (manager) => {
-    await forgetMember(manager, account.id);
-    await manager.query('DELETE FROM profiles WHERE id = $1', [account.id]);
-  });
+const deleteAccount = (member) => member.delete('/account', { confirmation: 'DELETE' });
 
 test('the feed is newest first, filters by topic and language, and pages without gaps while stories arrive', async () => {
   const authors = await crowd(10);
@@ -137,6 +132,14 @@ test('My stories counts replies as new until the author has read that far', asyn
   expect((await author.standing()).newReplyCount).toBe(1);
 });
 
+test('deleting a story clears its new replies, which nothing leads to any more', async () => {
+  const [author, reader] = await crowd(2);
+  const story = await author.story();
+  await reader.reply(story);
+  await author.remove(story);
+  expect((await author.standing()).newReplyCount).toBe(0);
+});
+
 test('deleting erases the words and leaves a marker in the thread', async () => {
   const [author, reader] = await crowd(2);
   const story = await author.story('Words about a lighthouse that must vanish.');
@@ -223,4 +226,12 @@ test('counts stay right when an account is deleted in the middle of its own acti
   await leaver.reply(theirs);
   await Promise.all([busy, deleteAccount(leaver)]);
   expect(await other.open(theirs)).toMatchObject({ replyCount: 0, supportCount: 0 });
+});
+
+test('members who answered and supported each other can all delete their accounts at once', async () => {
+  const friends = await crowd(4);
+  const stories = await Promise.all(friends.map((friend) => friend.story()));
+  for (const { reply, support } of friends)
+    await Promise.all(stories.flatMap((story) => [reply(story), support(story)]));
+  for (const { status } of await Promise.all(friends.map(deleteAccount))) expect(status).toBe(204);
 });

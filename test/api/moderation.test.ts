@@ -90,6 +90,17 @@ test('worry never hides, and offers the author care until they acknowledge it', 
   expect((await author.standing()).notices).toEqual([]);
 });
 
+test('a worry about a deleted item reaches its author, and does not tell moderators who that is', async () => {
+  const author = await join();
+  const story = await author.story();
+  await author.remove(story);
+  await moderator.worry(story);
+
+  expect((await author.standing()).notices).toMatchObject([{ offersCare: true }]);
+  expect(await moderator.queued(story)).toBeUndefined();
+  expect((await moderator.suspend(story)).body).toEqual({ code: 'not_found' });
+});
+
 test('the author of a hidden item that holds a risk phrase is offered care', async () => {
   const author = await join();
   await reportedBy(3, await author.story('Tonight I want to end my life.'));

@@ -6,6 +6,7 @@ import { EmailCodeEntity } from '../auth/email-code.entity';
 import { LoginEntity } from '../auth/login.entity';
 import { PasswordsService } from '../auth/passwords.service';
 import { forgetMember } from '../community/forget-member';
+import { inTurn } from '../database/in-turn';
 import { KeysService } from '../keys/keys.service';
 import { lockMember } from '../profiles/lock-member';
 import { ProfileEntity } from '../profiles/profile.entity';
@@ -50,7 +51,8 @@ export class AccountService {
     const { userId } = caller;
     if (!(await this.keys.recognises(userId, keyProofs))) await this.sessions.requireFresh(caller);
 
-    await this.database.transaction(async (manager) => {
+    // Two members who share threads or blocks would otherwise each wait for the other's rows.
+    await inTurn(this.database, 'deletion', async (manager) => {
       // This lock also holds back new rows that refer to the member, so none slips in behind the clean-up.
       await lockMember(manager, userId, 'pessimistic_write');
       await forgetMember(manager, userId);

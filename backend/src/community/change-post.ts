@@ -12,6 +12,10 @@ export const DELETED = {
 
 export const isUnderReview = (post: PostEntity) => post.status === 'hidden' && post.verdict !== 'hide';
 
+/** Deleted before it came to a moderator, so nothing may lead from it to its alias. */
+export const isUntraceable = (post: PostEntity) =>
+  post.status === 'deleted' && post.queueRank === null && !post.verdict;
+
 /** Worried ones first, then those hidden without a moderator, then the rest. */
 function queueRankOf(post: PostEntity) {
   if (post.worryCount > 0) return 0;

@@ -3,13 +3,12 @@ import { DELETED } from './change-post';
 import { PostEntity } from './post.entity';
 
 /**
- * Cuts every tie between a member and the community. Runs in the deletion's transaction, before the profile goes.
+ * Cuts every tie between a member and the community. Runs in the deletion's transaction, with the profile locked.
  * Reports, rulings, blocks and suspensions name members only by foreign key, so they let go with the profile.
  */
 export async function forgetMember(manager: EntityManager, userId: string): Promise<void> {
   const run = (sql: string) => manager.query(sql, [userId]);
   // The same order as `lockPost`: the profile, then each story whose thread will change.
-  await run('SELECT FROM profiles WHERE id = $1 FOR UPDATE');
   await run(`
     SELECT FROM posts WHERE id IN (
       SELECT coalesce(story_id, id) FROM posts WHERE author_id = $1

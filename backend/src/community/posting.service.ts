@@ -51,6 +51,8 @@ export class PostingService {
       const { post } = await lockPost(manager, userId, id);
       if (post.authorId !== userId) throw new Refusal('not_found');
       await changePost(manager, post, DELETED);
+      // The story leaves "My stories", so its author could never mark these as seen.
+      await manager.update(PostEntity, { storyId: id, unreadBy: userId }, { unreadBy: null });
     });
   }
 

@@ -5,7 +5,7 @@ import type { Caller } from '../access/access';
 import { Refusal } from '../http/refusal';
 import { RateLimits } from '../limits/rate-limits';
 import { Allowances } from './allowances';
-import { changePost, isUnderReview } from './change-post';
+import { changePost, isUnderReview, isUntraceable } from './change-post';
 import { lockPost } from './locks';
 import { insertOnce } from './queries';
 import { ReportEntity, SupportEntity, WorryEntity } from './ties.entity';
@@ -61,11 +61,11 @@ export class ReactionsService {
       if (!post.authorId) throw new Refusal('not_found');
       if (!(await insertOnce(manager, WorryEntity, { postId, memberId: caller.userId }))) return;
       await this.allowances.spend(manager, caller, 'worry');
-      await changePost(manager, post, {
+      const inQueue = {
         worryCount: post.worryCount + 1,
-        hasWorryNotice: true,
         version: post.version + Number(post.worryCount === 0),
-      });
+      };
+      await changePost(manager, post, { hasWorryNotice: true, ...(!isUntraceable(post) && inQueue) });
     });
   }
 }

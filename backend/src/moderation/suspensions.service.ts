@@ -4,6 +4,7 @@ import type { ActiveSuspension } from '@remanso/core/contracts';
 import { hasRole } from '@remanso/core/roles';
 import { EntityManager } from 'typeorm';
 import type { Caller } from '../access/access';
+import { isUntraceable } from '../community/change-post';
 import { aliasOf } from '../community/post-view';
 import { PostEntity } from '../community/post.entity';
 import { insertOnce, readPageBy, selectAs, type Columns } from '../community/queries';
@@ -40,8 +41,7 @@ export class SuspensionsService {
 
   async suspendAuthor(caller: Caller, postId: string, reason: RulingReason) {
     const post = await this.itemOfAnother(caller, postId);
-    // What was deleted before anyone reported it no longer leads to its alias.
-    if (post.status === 'deleted' && post.queueRank === null && !post.verdict) throw new Refusal('not_found');
+    if (isUntraceable(post)) throw new Refusal('not_found');
     await this.suspend(caller, post.authorId, { postId, reason, isAboutSender: false });
   }
 
