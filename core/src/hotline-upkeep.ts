@@ -13,7 +13,7 @@ export const HOTLINE_LIMITS = {
   source: 500,
 } as const;
 
-export const CONFIRM_EVERY_DAYS = 180;
+const CONFIRM_EVERY_DAYS = 180;
 const DAY_MS = 86_400_000;
 
 /** Whether it is time for someone to check that the line still answers. */

@@ -24,7 +24,7 @@ export const REFUSALS = {
 export type RefusalCode = keyof typeof REFUSALS;
 
 /** What can be wrong with one field. A contract names these as its zod messages. */
-export const FIELD_PROBLEMS = [
+const FIELD_PROBLEMS = [
   'invalid',
   'required',
   'too_short',

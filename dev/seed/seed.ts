@@ -18,7 +18,7 @@ export async function createLogin(server: DevServer, login: { email: string; rol
   await member.post('/keys', { credential, keys: wrapRing([dataKey], { wrappingKey }) });
   return { ...member, vault: new Vault([dataKey]) };
 }
-export type DevLogin = Awaited<ReturnType<typeof createLogin>>;
+type DevLogin = Awaited<ReturnType<typeof createLogin>>;
 
 export type Seeder = (server: DevServer, logins: Record<Role, DevLogin>) => Promise<void>;
 

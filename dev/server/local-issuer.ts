@@ -8,7 +8,7 @@ import { listen } from '../listen';
 
 type Form = Record<string, string | undefined>;
 
-export interface Registration {
+interface Registration {
   provider: Provider;
   clientId: string;
   nativeClientId?: string;

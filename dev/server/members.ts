@@ -32,4 +32,3 @@ export async function createMember({ app, database, url }: DevServer, details: D
   const tokens = await app.get(SessionsService).open(id);
   return { id, email, credential, alias, tokens, ...apiCaller(url, tokens.accessToken) };
 }
-export type DevMember = Awaited<ReturnType<typeof createMember>>;

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { COMMUNITY_LIMITS } from '@remanso/core/community';
 import { expect, test } from 'vitest';
 import { tablesAsText } from '../support/database-text';
-import { communityServer, idsOf, times } from './community';
+import { times } from '../support/times';
+import { communityServer, idsOf } from './community';
 
 const server = await communityServer();
 const { join, crowd } = server;

@@ -1,11 +1,11 @@
 import { joinCommunity } from '@remanso/dev/server/community-actions';
 import { expect } from 'vitest';
+import { times } from '../support/times';
 import { testServer } from './server';
 
 const VERBS = ['get', 'post', 'put', 'delete'];
 
 export const idsOf = (items) => items.map(({ id }) => id);
-export const times = (count, work) => Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 
 /** A server whose members search every answer they get for anybody's id, e-mail address or country. */
 export async function communityServer() {

@@ -15,6 +15,7 @@ import { STARTER_REMINDER_TEXTS } from '@remanso/core/starter/reminder-texts';
 import { apiCaller } from '@remanso/dev/api-caller';
 import { describe, expect, test } from 'vitest';
 import { sampleItem } from '../support/sample-content';
+import { times } from '../support/times';
 import { testServer } from './server';
 
 const server = await testServer();
@@ -161,7 +162,7 @@ test('each language and tone keeps a reminder text', async () => {
 test('a list cannot outgrow what a phone stores', async () => {
   const long = '静'.repeat(CONTENT_LIMITS.stepText);
   const steps = Array(CONTENT_LIMITS.steps).fill({ text: { en: long, es: long, zh: long }, seconds: 10 });
-  const replies = await Promise.all(Array.from({ length: 8 }, () => add('exercises', { steps })));
+  const replies = await times(8, () => add('exercises', { steps }));
   expect(replies.map(({ body }) => body.code)).toContain('content_full');
   expect(Buffer.byteLength(JSON.stringify(await delivered('exercises')))).toBeLessThan(
     CONTENT_LIMITS.listBytes,

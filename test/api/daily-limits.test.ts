@@ -1,5 +1,6 @@
 import { DailyLimits } from '@remanso/backend/limits/daily-limits';
 import { expect, test } from 'vitest';
+import { times } from '../support/times';
 import { testServer } from './server';
 
 const server = await testServer();
@@ -8,7 +9,7 @@ const take = ({ id }, timeZone = 'America/Mexico_City') =>
 
 test('simultaneous uses get exactly the allowance, until the member’s own midnight', async () => {
   const member = await server.member();
-  expect((await Promise.all(Array.from({ length: 12 }, () => take(member)))).filter(Boolean)).toHaveLength(3);
+  expect((await times(12, () => take(member))).filter(Boolean)).toHaveLength(3);
   const [{ ends }] = await server.sql(
     `SELECT to_char(resets_at AT TIME ZONE time_zone, 'HH24:MI') AS ends FROM daily_counters`,
   );

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { randomKey } from '@/lib/vault/box';
 import { newDataKey } from '@/lib/vault/vault';
 import { openRing, proofOf, recoveryKeyOf, recoverySecretOf, wrapRing } from '@/lib/vault/wraps';
+import { times } from '../support/times';
 import { accountsServer } from './accounts';
 
 const server = await accountsServer();
@@ -65,8 +66,6 @@ test('a stolen session cannot fill the ring, or delete the account with a key of
 
 test('of many first keys sent at once, one is kept', async () => {
   const member = await server.member();
-  const answers = await Promise.all(
-    Array.from({ length: 8 }, () => member.post('/keys', { keys: [junk()], onlyIfFirst: true })),
-  );
+  const answers = await times(8, () => member.post('/keys', { keys: [junk()], onlyIfFirst: true }));
   expect(new Set(answers.flatMap(({ body }) => body.map(({ keyId }) => keyId))).size).toBe(1);
 });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { times } from '../support/times';
 import { accountsServer, NEW_MEMBER, newEmail, WRONG_CODE } from './accounts';
 
 const server = await accountsServer();
@@ -26,7 +27,7 @@ test('a mailed code makes one account, with an alias', async () => {
 test('a code dies after five wrong tries, or ten minutes', async () => {
   const guessed = await askForCode();
   const wrong = guessed.code === '000000' ? '111111' : '000000';
-  await Promise.all(Array.from({ length: 5 }, () => signUp({ ...guessed, code: wrong })));
+  await times(5, () => signUp({ ...guessed, code: wrong }));
   expect((await signUp(guessed)).body).toEqual(WRONG_CODE);
 
   const old = await askForCode();

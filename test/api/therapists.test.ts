@@ -1,6 +1,7 @@
 import { THERAPIST_LIMITS } from '@remanso/core/therapists';
 import { expect, test } from 'vitest';
 import { sampleItem } from '../support/sample-content';
+import { times } from '../support/times';
 import { testServer } from './server';
 
 const server = await testServer();
@@ -97,9 +98,7 @@ test('filters combine, and someone who works both ways matches either', async ()
 });
 
 test('pages miss and repeat nobody, even among equal names', async () => {
-  const all = await Promise.all(
-    Array.from({ length: THERAPIST_LIMITS.pageSize + 3 }, () => listed({ countries: ['UY'] })),
-  );
+  const all = await times(THERAPIST_LIMITS.pageSize + 3, () => listed({ countries: ['UY'] }));
   const first = (await member.get('/therapists?country=UY')).body;
   const second = (await member.get(`/therapists?country=UY&after=${first.next}`)).body;
   expect([...first.therapists, ...second.therapists].map(({ id }) => id).sort()).toEqual(

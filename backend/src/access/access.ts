@@ -19,7 +19,6 @@ export const Access = (audience: Audience) =>
 export interface Caller {
   userId: string;
   sessionId: string;
-  alias: string;
   role: Role;
   suspended: boolean;
   language: Language;

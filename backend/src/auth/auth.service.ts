@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { DeviceLabel, SignedIn, SignInRequest, SignUpRequest, Tokens } from '@remanso/core/contracts';
 import { IsNull, Not, Repository } from 'typeorm';
+import { insertOnce } from '../database/once';
 import { KeysService } from '../keys/keys.service';
 import { ProfilesService, type NewProfile } from '../profiles/profiles.service';
 import { RecordEntity } from '../records/record.entity';
@@ -34,14 +35,7 @@ export class AuthService {
     const credentialHash = await hashCredential(credential);
     return this.logins.manager.transaction(async (manager) => {
       const userId = await this.profiles.create(manager, profile);
-      await manager
-        .createQueryBuilder()
-        .insert()
-        .into(LoginEntity)
-        .values({ userId, email, credentialHash })
-        .orIgnore()
-        .execute();
-      if (!(await manager.existsBy(LoginEntity, { userId }))) throw wrongCode();
+      if (!(await insertOnce(manager, LoginEntity, { userId, email, credentialHash }))) throw wrongCode();
       return userId;
     });
   }

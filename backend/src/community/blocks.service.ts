@@ -2,10 +2,11 @@ import { Injectable } from '@nestjs/common';
 import { COMMUNITY_LIMITS } from '@remanso/core/community';
 import type { BlockedAlias } from '@remanso/core/contracts';
 import { EntityManager } from 'typeorm';
+import { selectAs, type Columns } from '../database/columns';
+import { insertOnce } from '../database/once';
 import { Refusal } from '../http/refusal';
+import { aliasOf } from '../profiles/alias-column';
 import { lockPost } from './locks';
-import { aliasOf } from './post-view';
-import { insertOnce, selectAs, type Columns } from './queries';
 import { BlockEntity } from './ties.entity';
 
 const BLOCK: Columns<BlockedAlias> = {

@@ -1,9 +1,9 @@
 import { Body, Controller, Delete, HttpCode, Post, Put } from '@nestjs/common';
 import { postReportRequest, type PostReportRequest } from '@remanso/core/contracts';
 import { Access, CurrentCaller, type Caller } from '../access/access';
+import { NotSuspended } from '../access/not-suspended';
+import { PathId } from '../http/path-id';
 import { BlocksService } from './blocks.service';
-import { NotSuspended } from './not-suspended';
-import { PathId } from './path-id';
 import { PostingService } from './posting.service';
 import { ReactionsService } from './reactions.service';
 

@@ -1,9 +1,9 @@
 import { Controller, Delete, Get, HttpCode, Put, Query } from '@nestjs/common';
 import { myPostsQuery, type MyPostsQuery } from '@remanso/core/contracts';
 import { Access, CurrentCaller, type Caller } from '../access/access';
+import { PathId } from '../http/path-id';
 import { BlocksService } from './blocks.service';
 import { ExportService } from './export.service';
-import { PathId } from './path-id';
 import { ReadingService } from './reading.service';
 import { StandingService } from './standing.service';
 

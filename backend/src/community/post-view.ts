@@ -1,14 +1,14 @@
 import type { CommunityPost } from '@remanso/core/contracts';
 import type { EntityManager } from 'typeorm';
+import { selectAs, type Columns } from '../database/columns';
+import { aliasOf } from '../profiles/alias-column';
 import { PostEntity } from './post.entity';
-import { selectAs, type Columns } from './queries';
 
 // PostgreSQL reads this list once per query.
 const BLOCKED = 'ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = :viewerId)';
 const isBlocked = (post: string) => `coalesce(${post}.author_id = ANY(${BLOCKED}), false)`;
 
 export const IS_MINE = 'coalesce(p.author_id = :viewerId, false)';
-export const aliasOf = (memberId: string) => `(SELECT alias FROM profiles WHERE id = ${memberId})`;
 /** Whether the reply `r` is news to the viewer. */
 export const IS_NEW_REPLY = `r.unread_by = :viewerId AND r.status = 'visible' AND NOT ${isBlocked('r')}`;
 

@@ -4,13 +4,13 @@ import type { CommunityPost, PostedItem, StoryReplyRequest, StoryRequest } from 
 import { showsRisk } from '@remanso/core/risk/detect';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { Caller } from '../access/access';
+import { insertOnce } from '../database/once';
 import { Refusal } from '../http/refusal';
 import { Allowances } from './allowances';
 import { changePost, DELETED } from './change-post';
 import { holdMembers, lockPost } from './locks';
 import { postsFor } from './post-view';
 import { PostEntity } from './post.entity';
-import { insertOnce } from './queries';
 import { BlockEntity, RuleAcceptanceEntity } from './ties.entity';
 
 type Draft = Pick<PostEntity, 'id' | 'storyId' | 'topic' | 'language' | 'unreadBy'> & { body: string };

@@ -2,12 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { COMMUNITY_LIMITS, type ReportReason } from '@remanso/core/community';
 import { DataSource } from 'typeorm';
 import type { Caller } from '../access/access';
+import { insertOnce } from '../database/once';
 import { Refusal } from '../http/refusal';
 import { RateLimits } from '../limits/rate-limits';
 import { Allowances } from './allowances';
 import { changePost, isUnderReview, isUntraceable } from './change-post';
 import { lockPost } from './locks';
-import { insertOnce } from './queries';
 import { ReportEntity, SupportEntity, WorryEntity } from './ties.entity';
 
 const SUPPORTS = { name: 'support', most: COMMUNITY_LIMITS.supportsPerHour, minutes: 60 };

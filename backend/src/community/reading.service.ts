@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { CommunityPost, FeedQuery, MyPostsQuery } from '@remanso/core/contracts';
 import { EntityManager } from 'typeorm';
+import { readPageBy } from '../database/pages';
 import { Refusal } from '../http/refusal';
 import { postsFor } from './post-view';
-import { readPageBy } from './queries';
 
 @Injectable()
 export class ReadingService {

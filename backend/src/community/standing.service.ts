@@ -2,12 +2,12 @@ import { Inject, Injectable } from '@nestjs/common';
 import type { CommunityPost, CommunityStanding } from '@remanso/core/contracts';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
 import type { Caller } from '../access/access';
+import { insertOnce } from '../database/once';
 import { SuspensionEntity } from '../moderation/suspension.entity';
 import { SETTINGS, type Settings } from '../settings/settings';
 import { lockPost } from './locks';
 import { IS_NEW_REPLY, postsFor } from './post-view';
 import { PostEntity } from './post.entity';
-import { insertOnce } from './queries';
 import { RuleAcceptanceEntity } from './ties.entity';
 
 const NOTICES_AT_ONCE = 3;

@@ -12,8 +12,8 @@ import {
   type StoryRequest,
 } from '@remanso/core/contracts';
 import { Access, CurrentCaller, type Caller } from '../access/access';
-import { NotSuspended } from './not-suspended';
-import { PathId } from './path-id';
+import { NotSuspended } from '../access/not-suspended';
+import { PathId } from '../http/path-id';
 import { PostingService } from './posting.service';
 import { ReadingService } from './reading.service';
 import { StandingService } from './standing.service';

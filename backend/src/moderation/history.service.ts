@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { PastRuling } from '@remanso/core/contracts';
 import { EntityManager } from 'typeorm';
-import { aliasOf } from '../community/post-view';
-import { readPageBy, selectAs, type Columns } from '../community/queries';
+import { selectAs, type Columns } from '../database/columns';
+import { readPageBy } from '../database/pages';
+import { aliasOf } from '../profiles/alias-column';
 import { MODERATED_ITEM } from './item-view';
 import { RulingEntity } from './ruling.entity';
 

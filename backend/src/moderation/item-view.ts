@@ -1,6 +1,6 @@
 import type { ModeratedItem } from '@remanso/core/contracts';
 import { IS_MINE } from '../community/post-view';
-import type { Columns } from '../community/queries';
+import type { Columns } from '../database/columns';
 
 /** What a moderator needs of the item `p` to rule on it. */
 export const MODERATED_ITEM: Columns<ModeratedItem> = {

@@ -8,8 +8,8 @@ import {
   type VerdictRequest,
 } from '@remanso/core/contracts';
 import { Access, CurrentCaller, type Caller } from '../access/access';
-import { NotSuspended } from '../community/not-suspended';
-import { PathId } from '../community/path-id';
+import { NotSuspended } from '../access/not-suspended';
+import { PathId } from '../http/path-id';
 import { HistoryService } from './history.service';
 import { QueueService } from './queue.service';
 import { VerdictsService } from './verdicts.service';

@@ -2,9 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { COMMUNITY_LIMITS } from '@remanso/core/community';
 import type { QueuedItem, QueuedReport, WaitingCounts } from '@remanso/core/contracts';
 import { EntityManager } from 'typeorm';
-import { aliasOf } from '../community/post-view';
 import { PostEntity } from '../community/post.entity';
-import { readPage, selectAs, type Columns } from '../community/queries';
+import { selectAs, type Columns } from '../database/columns';
+import { readPage } from '../database/pages';
+import { aliasOf } from '../profiles/alias-column';
 import { MODERATED_ITEM } from './item-view';
 
 const listOf = (rows: string) => `(SELECT coalesce(json_agg(found), '[]') FROM (${rows}) found)`;

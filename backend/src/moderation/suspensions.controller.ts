@@ -6,8 +6,8 @@ import {
   type RulingRequest,
 } from '@remanso/core/contracts';
 import { Access, CurrentCaller, type Caller } from '../access/access';
-import { NotSuspended } from '../community/not-suspended';
-import { PathId } from '../community/path-id';
+import { NotSuspended } from '../access/not-suspended';
+import { PathId } from '../http/path-id';
 import { SuspensionsService } from './suspensions.service';
 
 @Controller('moderation')

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { Profile, ProfileChanges } from '@remanso/core/contracts';
 import { Repository, type EntityManager } from 'typeorm';
+import { insertOnce } from '../database/once';
 import { queryPrepared } from '../database/prepared';
 import { Refusal } from '../http/refusal';
 import { randomAlias } from './alias';
@@ -18,15 +19,8 @@ export class ProfilesService {
   async create(manager: EntityManager, { language, country, timeZone, consentVersion }: NewProfile) {
     const id = randomUUID();
     for (let collisions = 0; ; collisions++) {
-      const inserted = await manager
-        .createQueryBuilder()
-        .insert()
-        .into(ProfileEntity)
-        .values({ id, alias: randomAlias(collisions), language, country, timeZone, consentVersion })
-        .orIgnore()
-        .returning('id')
-        .execute();
-      if ((inserted.raw as unknown[]).length > 0) return id;
+      const profile = { id, alias: randomAlias(collisions), language, country, timeZone, consentVersion };
+      if (await insertOnce(manager, ProfileEntity, profile)) return id;
     }
   }
 

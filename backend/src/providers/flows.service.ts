@@ -4,6 +4,7 @@ import { PHONE_RETURN_URL, PROVIDER_RETURN_PATH, PROVIDERS, type Provider } from
 import type { BrowserAnswer, BrowserStart, NativeAnswer, NativeFlow } from '@remanso/core/contracts';
 import { addMinutes } from 'date-fns';
 import { MoreThan, Repository } from 'typeorm';
+import { takeOnce } from '../database/once';
 import { Refusal } from '../http/refusal';
 import { networkOf, RateLimits, type Rate } from '../limits/rate-limits';
 import { LOGGER, type Logger } from '../logging/logger';
@@ -106,8 +107,8 @@ export class FlowsService {
   /** A flow takes one answer. */
   private async close(provider: Provider, state: string) {
     const live = { provider, stateHash: hashToken(state), expiresAt: MoreThan(new Date()) };
-    const flow = await this.flows.findOneBy(live);
-    if (!flow || !(await this.flows.delete(live)).affected) throw new Refusal('provider_refused');
+    const flow = await takeOnce(this.flows, live);
+    if (!flow) throw new Refusal('provider_refused');
     return flow;
   }
 

@@ -14,6 +14,7 @@ import { Repository, type EntityManager } from 'typeorm';
 import type { Caller } from '../access/access';
 import { AuthService } from '../auth/auth.service';
 import { LoginEntity } from '../auth/login.entity';
+import { insertOnce } from '../database/once';
 import { Refusal } from '../http/refusal';
 import { lockMember } from '../profiles/lock-member';
 import { ProfilesService } from '../profiles/profiles.service';
@@ -109,8 +110,7 @@ export class IdentitiesService {
 
   private async attach(manager: EntityManager, userId: string, person: Person) {
     const { provider, subject } = person;
-    const row = { ...person, userId };
-    await manager.createQueryBuilder().insert().into(IdentityEntity).values(row).orIgnore().execute();
+    await insertOnce(manager, IdentityEntity, { ...person, userId });
     if (!(await manager.existsBy(IdentityEntity, { userId, provider, subject })))
       throw new Refusal('already_linked');
   }

@@ -5,6 +5,7 @@ import { ACCOUNT_LIMITS } from '@remanso/core/account';
 import type { ProviderTicket } from '@remanso/core/contracts';
 import { addMinutes } from 'date-fns';
 import { MoreThan, Repository } from 'typeorm';
+import { takeOnce } from '../database/once';
 import { Refusal } from '../http/refusal';
 import { hashToken, randomToken } from '../sessions/secrets';
 import { TicketEntity, type Person } from './provider.entities';
@@ -24,13 +25,12 @@ export class TicketsService {
   }
 
   async redeem({ ticket, verifier }: ProviderTicket): Promise<Person> {
-    const live = {
+    const row = await takeOnce(this.tickets, {
       ticketHash: hashToken(ticket),
       challenge: challengeOf(verifier),
       expiresAt: MoreThan(new Date()),
-    };
-    const row = await this.tickets.findOneBy(live);
-    if (!row || !(await this.tickets.delete(live)).affected) throw new Refusal('provider_refused');
+    });
+    if (!row) throw new Refusal('provider_refused');
     const { provider, subject, email, grants } = row;
     return { provider, subject, email, grants };
   }

@@ -14,7 +14,7 @@ import { hashToken, keyedHash, randomToken } from './secrets';
 import { SessionEntity } from './session.entity';
 
 const CALLER = `
-  SELECT p.id AS "userId", s.id AS "sessionId", p.alias, p.role, p.suspended, p.language, p.country,
+  SELECT p.id AS "userId", s.id AS "sessionId", p.role, p.suspended, p.language, p.country,
          p.time_zone AS "timeZone", s.previous_hash IS NOT NULL AS "isFirstUse"
   FROM sessions s JOIN profiles p ON p.id = s.user_id WHERE NOT s.is_ended`;
 const CALLER_BY_TOKEN = `${CALLER} AND s.access_hash = $1 AND s.refreshed_at > now() - make_interval(mins => $2)`;
@@ -111,9 +111,9 @@ export class SessionsService {
   }
 
   /** Whether the member proved who they are on this device a moment ago. */
-  isFresh({ sessionId }: Caller, manager = this.sessions.manager) {
+  isFresh({ sessionId }: Caller) {
     const confirmedAt = MoreThan(subMinutes(new Date(), ACCOUNT_LIMITS.freshMinutes));
-    return manager.existsBy(SessionEntity, { id: sessionId, confirmedAt });
+    return this.sessions.existsBy({ id: sessionId, confirmedAt });
   }
 
   async requireFresh(caller: Caller) {

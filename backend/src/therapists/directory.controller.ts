@@ -1,7 +1,7 @@
-import { Controller, Get, Param, Query } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import { directoryQuery, type DirectoryQuery } from '@remanso/core/contracts';
-import { contentId } from '@remanso/core/contracts/fields';
 import { Access } from '../access/access';
+import { PathContentId } from '../http/path-id';
 import { DirectoryService } from './directory.service';
 
 @Controller('therapists')
@@ -15,7 +15,7 @@ export class DirectoryController {
   }
 
   @Get(':id')
-  get(@Param('id', { schema: contentId }) id: string) {
+  get(@PathContentId() id: string) {
     return this.directory.get(id);
   }
 }

@@ -5,6 +5,7 @@ import { THERAPIST_LIMITS } from '@remanso/core/therapists';
 import { Repository } from 'typeorm';
 import { TherapistEntity } from '../content/entities/therapist.entity';
 import { toItem } from '../content/kinds';
+import { cutPage } from '../database/pages';
 import { Refusal } from '../http/refusal';
 
 const toListing = (row: TherapistEntity): ListedTherapist => ({
@@ -30,9 +31,8 @@ export class DirectoryService {
     if (after)
       query.andWhere('(t.name, t.id) > (SELECT name, id FROM therapists WHERE id = :after)', { after });
 
-    const rows = await query.getMany();
-    const therapists = rows.slice(0, pageSize).map(toListing);
-    return { therapists, next: rows.length > pageSize ? (therapists.at(-1)?.id ?? null) : null };
+    const { rows, next } = cutPage(await query.getMany(), pageSize, ({ id }) => id);
+    return { therapists: rows.map(toListing), next };
   }
 
   async get(id: string): Promise<ListedTherapist> {

@@ -1,7 +1,7 @@
-import { Controller, Delete, Param, Put, Query } from '@nestjs/common';
+import { Controller, Delete, Put, Query } from '@nestjs/common';
 import { versionQuery, type VersionQuery } from '@remanso/core/contracts';
-import { contentId } from '@remanso/core/contracts/fields';
 import { Access, CurrentCaller, type Caller } from '../access/access';
+import { PathContentId } from '../http/path-id';
 import { VerificationService } from './verification.service';
 
 @Controller('admin/therapists/:id/verification')
@@ -12,7 +12,7 @@ export class VerificationController {
   @Put()
   verify(
     @CurrentCaller() caller: Caller,
-    @Param('id', { schema: contentId }) id: string,
+    @PathContentId() id: string,
     @Query({ schema: versionQuery }) { version }: VersionQuery,
   ) {
     return this.verification.verify({ id, version, adminId: caller.userId });
@@ -21,7 +21,7 @@ export class VerificationController {
   @Delete()
   withdraw(
     @CurrentCaller() caller: Caller,
-    @Param('id', { schema: contentId }) id: string,
+    @PathContentId() id: string,
     @Query({ schema: versionQuery }) { version }: VersionQuery,
   ) {
     return this.verification.withdraw({ id, version, adminId: caller.userId });

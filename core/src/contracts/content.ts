@@ -53,7 +53,7 @@ const meals = rows(meal, MEAL_SLOTS.length).refine(
   'repeated_slot',
 );
 
-export const mealPlan = z
+const mealPlan = z
   .object({
     id: contentId,
     period: z.enum(PLAN_PERIODS),
@@ -70,7 +70,7 @@ export const mealPlan = z
   });
 export type MealPlan = z.infer<typeof mealPlan>;
 
-export const biodecodingEntry = z.object({
+const biodecodingEntry = z.object({
   id: contentId,
   bodyArea: z.enum(BODY_AREAS),
   signal: translatable(LIMITS.signal),

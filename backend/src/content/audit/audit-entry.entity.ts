@@ -2,7 +2,7 @@ import type { AuditAction, AuditSubject } from '@remanso/core/contracts';
 import type { Difference } from '@remanso/core/differences';
 import type { Translatable } from '@remanso/core/languages';
 import { Column, Entity, PrimaryColumn, VirtualColumn } from 'typeorm';
-import { aliasIn } from '../entities/alias-column';
+import { aliasIn } from '../../profiles/alias-column';
 
 /** One change to an item or to a member's role. People appear only as foreign keys. */
 @Entity('audit_entries')

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { AuditEntry, AuditPage, AuditQuery } from '@remanso/core/contracts';
 import { LessThan, Repository } from 'typeorm';
+import { cutPage } from '../../database/pages';
 import { AuditEntryEntity } from './audit-entry.entity';
 
 const PAGE_SIZE = 20;
@@ -22,12 +23,12 @@ export class AuditService {
   constructor(@InjectRepository(AuditEntryEntity) private readonly entries: Repository<AuditEntryEntity>) {}
 
   async page({ before, ...about }: AuditQuery): Promise<AuditPage> {
-    const rows = await this.entries.find({
+    const found = await this.entries.find({
       where: { ...about, ...(before && { id: LessThan(before) }) },
       order: { id: 'DESC' },
       take: PAGE_SIZE + 1,
     });
-    const entries = rows.slice(0, PAGE_SIZE).map(toEntry);
-    return { entries, next: rows.length > PAGE_SIZE ? (entries.at(-1)?.id ?? null) : null };
+    const { rows, next } = cutPage(found, PAGE_SIZE, ({ id }) => id);
+    return { entries: rows.map(toEntry), next };
   }
 }

@@ -1,8 +1,8 @@
-import { Body, Controller, Delete, Get, HttpCode, Param, Post, Put, Query, type Type } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Post, Put, Query, type Type } from '@nestjs/common';
 import type { ContentKind } from '@remanso/core/content';
 import { editableContent, versionQuery, type ContentItem, type VersionQuery } from '@remanso/core/contracts';
-import { contentId } from '@remanso/core/contracts/fields';
 import { Access, CurrentCaller, type Caller } from '../../access/access';
+import { PathContentId } from '../../http/path-id';
 import { EditorService } from './editor.service';
 
 /** The same routes for each kind, each checked against and described by that kind's own contract. */
@@ -20,7 +20,7 @@ export function editorController(kind: ContentKind): Type {
     }
 
     @Get(':id')
-    get(@Param('id', { schema: contentId }) id: string) {
+    get(@PathContentId() id: string) {
       return this.editor.get(kind, id);
     }
 
@@ -32,7 +32,7 @@ export function editorController(kind: ContentKind): Type {
     @Put(':id')
     edit(
       @CurrentCaller() caller: Caller,
-      @Param('id', { schema: contentId }) id: string,
+      @PathContentId() id: string,
       @Query({ schema: versionQuery }) { version }: VersionQuery,
       @Body({ schema }) item: ContentItem,
     ) {
@@ -43,7 +43,7 @@ export function editorController(kind: ContentKind): Type {
     @HttpCode(204)
     remove(
       @CurrentCaller() caller: Caller,
-      @Param('id', { schema: contentId }) id: string,
+      @PathContentId() id: string,
       @Query({ schema: versionQuery }) { version }: VersionQuery,
     ) {
       return this.editor.remove({ kind, id, version, adminId: caller.userId });
@@ -51,7 +51,7 @@ export function editorController(kind: ContentKind): Type {
 
     @Post(':id/restore')
     @HttpCode(200)
-    restore(@CurrentCaller() caller: Caller, @Param('id', { schema: contentId }) id: string) {
+    restore(@CurrentCaller() caller: Caller, @PathContentId() id: string) {
       return this.editor.restore({ kind, id, adminId: caller.userId });
     }
   }

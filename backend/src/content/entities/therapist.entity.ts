@@ -2,7 +2,7 @@ import type { Therapist } from '@remanso/core/contracts';
 import type { Translatable } from '@remanso/core/languages';
 import type { Modality, Specialty, SpokenLanguage } from '@remanso/core/therapists';
 import { Column, Entity, VirtualColumn } from 'typeorm';
-import { aliasIn } from './alias-column';
+import { aliasIn } from '../../profiles/alias-column';
 import { ItemEntity } from './item.entity';
 
 // The driver reads `numeric` as a string.

@@ -1,6 +1,6 @@
 import { UseGuards, type ExecutionContext } from '@nestjs/common';
-import type { CallerRequest } from '../access/access';
 import { Refusal } from '../http/refusal';
+import type { CallerRequest } from './access';
 
 /** Closes a route or controller to a suspended alias. It runs after the access guard has read the caller. */
 export const NotSuspended = () =>
