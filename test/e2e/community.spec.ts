@@ -105,7 +105,7 @@ test('a reader supports, replies after being offline, thinks again, and blocks',
   await page.goto(`/story/${story.id}`);
 
   await reply.fill('Just kill yourself');
-  await button(page, common.send).click();
+  await button(page, common.send).dblclick();
   await expect(sheet(page)).toContainText(community.check.hurtfulReply);
   await button(page, community.check.edit).click();
   await reply.fill('I am sorry it was so long.');
@@ -118,6 +118,7 @@ test('a reader supports, replies after being offline, thinks again, and blocks',
   await context.setOffline(false);
   await support.click();
   await button(page, common.send).dblclick();
+  await button(page, community.rules.accept).click();
   await expect(screen(page).getByRole('heading', { name: '1 reply' })).toBeVisible();
   await expect(reply).toHaveValue('');
   await expect(cardWith(page, 'I am sorry it was so long.')).toBeInViewport();
@@ -141,6 +142,7 @@ test('a reply to a thread of several pages is in view once it is sent', async ({
 
   await field(page, community.thread.placeholder).fill('I read every word.');
   await button(page, common.send).click();
+  await button(page, community.rules.accept).click();
   await expect(screen(page).getByRole('heading', { name: '46 replies' })).toBeVisible();
   await expect(cardWith(page, 'I read every word.')).toBeInViewport();
 });

@@ -4,6 +4,7 @@ import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { useSettled } from '@/lib/use-settled';
 import { Rules } from './rules';
 
 /** What an author may be asked before their text goes out. */
@@ -18,8 +19,12 @@ const ICONS = {
   handle: 'at-outline',
 } as const;
 
+const DOUBLE_TAP_MS = 500;
+
 export function QuestionSheet({ question, isReply }: { question?: OpenQuestion; isReply?: boolean }) {
   const { t } = useTranslation();
+  // The button that goes on appears where Send was, so a double tap would press it unread.
+  const isFresh = useSettled(question, DOUBLE_TAP_MS) !== question;
   if (!question) return null;
   const goOn = () => question.answer(true);
   const stop = () => question.answer(false);
@@ -28,7 +33,7 @@ export function QuestionSheet({ question, isReply }: { question?: OpenQuestion; 
     return (
       <Sheet title={t('community.rules.title')} onClose={stop}>
         <Rules />
-        <Button label={t('community.rules.accept')} onPress={goOn} />
+        <Button label={t('community.rules.accept')} disabled={isFresh} onPress={goOn} />
       </Sheet>
     );
   }
@@ -53,7 +58,7 @@ export function QuestionSheet({ question, isReply }: { question?: OpenQuestion; 
         />
       ))}
       <Button label={t('community.check.edit')} onPress={stop} />
-      <Button look="quiet" label={t('community.check.sendAnyway')} onPress={goOn} />
+      <Button look="quiet" label={t('community.check.sendAnyway')} disabled={isFresh} onPress={goOn} />
     </Sheet>
   );
 }
