@@ -1,13 +1,11 @@
 import { createPhraseFinder, type Finding } from './find-phrases';
 import { CONTEXT_POINTS, GRAVE_POINTS, PAIRS, PAIRS_WITH_ITSELF, VAGUE, type Cue } from './phrases/cue-rules';
-import { isChinese } from './words';
 
 // Lengths are in words, and a Chinese character or a punctuation mark counts as one.
 const PAIR_DISTANCE = 24;
 /** In anything longer, broad cues meet by chance. */
-const SHORT_MESSAGE = 40;
-/** A single Chinese character says less than a word, and so makes more chance cues. */
-const pointsNeeded = (words: string[]) => 3 + words.length / (words.some(isChinese) ? 3 : 6);
+const SHORT_MESSAGE = 50;
+const pointsNeeded = (words: string[]) => 2 + words.length / 3;
 
 const { readWords, findPhrases } = createPhraseFinder();
 const points: Record<string, number> = { ...GRAVE_POINTS, ...CONTEXT_POINTS };
@@ -52,7 +50,7 @@ function addsUp(cues: Finding[], words: string[]) {
   const total = groups.reduce((sum, group) => sum + (points[group] ?? 0), 0);
   const grave = groups.length >= 2 && groups.some((group) => group in GRAVE_POINTS);
   const vague = groups.length >= 3 && VAGUE.some((cue) => groups.includes(cue));
-  return (grave || vague) && total >= pointsNeeded(words);
+  return (groups.includes('hint') || grave || vague) && total >= pointsNeeded(words);
 }
 
 /** Whether the text holds a warning sign in any of the three languages, since people mix them. */

@@ -1,4 +1,3 @@
-import { ANY_WORD } from './notation';
 import { createPhraseGraph, type Junction, type Phrase } from './phrase-graph';
 import { PAUSE, STOP } from './words';
 
@@ -11,52 +10,41 @@ export interface Match<Label> {
 }
 
 /**
- * Returns a function that finds every phrase in a list of words. From each word it follows all phrases at once and
- * never steps back. Phrases have a greatest length, so the time is linear in the length of the text.
+ * Returns a function that finds every phrase in a list of words. From each word it follows all phrases at once.
+ * Phrases have a greatest length, so the time is linear in the length of the text.
  * The loops count by index, because iterators cost several times as much without a JIT.
  */
 export function createMatcher<Label>(phrases: Phrase<Label>[]) {
-  const { start, follow } = createPhraseGraph(phrases);
-
-  function step(junctions: Junction<Label>[], word: string) {
-    const reached: Junction<Label>[] = [];
-    for (let index = 0, junction; (junction = junctions[index]); index++) {
-      const byWord = follow(junction, word);
-      if (byWord && !reached.includes(byWord)) reached.push(byWord);
-      const byGap = junction.takesAnyWord && word !== STOP && follow(junction, ANY_WORD);
-      if (byGap && !reached.includes(byGap)) reached.push(byGap);
-    }
-    return reached;
-  }
+  const { start, junctionOf } = createPhraseGraph(phrases);
 
   return (words: string[]) => {
     const matches: Match<Label>[] = [];
-    words.forEach((opening, position) => {
-      const opensClause = opening === STOP || opening === PAUSE;
-      const entry = follow(start, opensClause ? STOP : opening);
-      if (!entry) return;
-      const first = opensClause ? position + 1 : position;
-      let junctions = [entry];
-      let last = position;
-      let firstPause = words.length;
-      while (junctions.length > 0) {
-        const word = words[++position];
-        for (let index = 0, junction; (junction = junctions[index]); index++) {
-          for (let nth = 0, ending; (ending = junction.endings[nth]); nth++) {
-            if (ending.unlessNext?.has(word ?? STOP)) continue;
-            matches.push({ label: ending.label, first, last, crossesPause: firstPause < last });
-          }
-        }
-        if (word === undefined) break;
-        if (word === PAUSE) {
-          firstPause = Math.min(firstPause, position);
-          junctions = junctions.concat(step(junctions, STOP));
-        } else {
-          junctions = step(junctions, word);
-          if (word !== STOP) last = position;
-        }
+    let first = 0;
+
+    function walk({ endings, exits, widestGap }: Junction<Label>, position: number, last: number, firstPause: number) {
+      for (let nth = 0, ending; (ending = endings[nth]); nth++) {
+        if (ending.unlessNext?.has(words[position] ?? STOP)) continue;
+        matches.push({ label: ending.label, first, last, crossesPause: firstPause < last });
       }
-    });
+      for (let skipped = 0, word; skipped <= widestGap && (word = words[position]); position++) {
+        const endsClause = word === STOP || word === PAUSE;
+        if (word === PAUSE && position < firstPause) firstPause = position;
+        for (let exit = exits.get(endsClause ? STOP : word); exit; exit = exit.other) {
+          if (exit.gap < skipped) continue;
+          walk((exit.junction ??= junctionOf(exit.places)), position + 1, endsClause ? last : position, firstPause);
+        }
+        if (!endsClause) skipped++;
+        else if (word === STOP) return;
+      }
+    }
+
+    for (let position = 0, word; (word = words[position]); position++) {
+      const opensClause = word === STOP || word === PAUSE;
+      const entry = start.exits.get(opensClause ? STOP : word);
+      if (!entry) continue;
+      first = opensClause ? position + 1 : position;
+      walk((entry.junction ??= junctionOf(entry.places)), position + 1, position, words.length);
+    }
     return matches;
   };
 }

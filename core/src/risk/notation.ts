@@ -1,13 +1,12 @@
 import { fold } from './fold';
 
 /**
- * A word, a choice between sequences, or the words that must not come next.
+ * A word, a gap of up to so many words, a choice between sequences, or the words that must not come next.
  * Nothing repeats, so every phrase has a greatest length.
  */
-export type Pattern = string | Pattern[][] | Set<Pattern>;
+export type Pattern = string | number | Pattern[][] | Set<Pattern>;
 
-export const ANY_WORD = '_';
-const GAP: Pattern = [[], [ANY_WORD, [[], [ANY_WORD, [[], [ANY_WORD]]]]]];
+const GAP = 3;
 const SYMBOL = /[{<]\w+[}>]|[a-z]+(?:\/a)?|!\(|\S/g;
 
 /** Returns a parser for the notation that phrase-book.ts describes. It adds each word it meets to `vocabulary`. */
@@ -27,7 +26,7 @@ export function createParser(parts: Record<string, string>, vocabulary: Set<stri
       const choice = [sequence];
       for (let symbol = symbols[position++]; symbol !== closer; symbol = symbols[position++]) {
         if (symbol === '|') choice.push((sequence = []));
-        else sequence.push(item(symbol));
+        else sequence.push(symbol && vocabulary.has(symbol) ? symbol : item(symbol));
       }
       return choice;
     }

@@ -21,11 +21,13 @@ const LOOK_ALIKES: Record<string, string> = {
   '!': 'i',
 };
 
-export const isChinese = (piece: string) => piece >= '\u3400' && piece < '\ua000';
+const isChinese = (piece: string) => piece >= '\u3400' && piece < '\ua000';
 /** "s u i c i d e", "k.i.l.l" */
 const joinSpacedLetters = (text: string) =>
   text.replace(/\b[a-z]([ .-])(?:[a-z]\1){2,12}[a-z]\b/g, (run, gap: string) => run.split(gap).join(''));
 const squeeze = (word: string) => word.replace(/(.)\1+/g, '$1');
+/** The word, and the word less each letter but its first. Two words that share one of these are a slip apart. */
+const shortenings = (word: string) => Array.from(word, (_, at) => word.slice(0, at + 1) + word.slice(at + 2));
 const wordsOf = (list: string) => fold(list).match(/\S+/g) ?? [];
 
 /** Returns a function that turns text into words as the phrases spell them. A Chinese character is one word. */
@@ -41,6 +43,14 @@ export function createWordReader(books: PhraseBook[], vocabulary: Set<string>) {
   }
   const doubled = new Map<string, string[]>();
   readings.forEach((reading, word) => /(.)\1/.test(word) && doubled.set(squeeze(word), reading));
+  const mistyped = books.flatMap(({ oftenMistyped }) => wordsOf(oftenMistyped));
+  const slips = new Map(mistyped.flatMap((word) => shortenings(word).map((short) => [short, [word]])));
+
+  /** "myslef", "suacide" */
+  function readMistyped(word: string) {
+    if (!mistyped.some((known) => known[0] === word[0] && Math.abs(known.length - word.length) <= 1)) return undefined;
+    return slips.get(shortenings(word).find((short) => slips.has(short)) ?? '');
+  }
 
   /** "diiiie", "killl". A short word with one double letter is left alone: "odd" is not "OD". */
   function readStretched(word: string) {
@@ -63,7 +73,7 @@ export function createWordReader(books: PhraseBook[], vocabulary: Set<string>) {
     const known = readings.get(piece);
     if (known) return known;
     if (STOPS.has(piece)) return [STOP];
-    if (!/[^a-z]/.test(piece)) return readStretched(piece) ?? [piece];
+    if (!/[^a-z]/.test(piece)) return readStretched(piece) ?? readMistyped(piece) ?? [piece];
     if (!/\D/.test(piece)) return [Number(piece) < SMALLEST_MANY ? '<few>' : '<many>'];
     return /\w/.test(piece) ? readDisguised(piece) : [PAUSE];
   }

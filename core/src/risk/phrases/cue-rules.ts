@@ -1,5 +1,5 @@
 /** Steps that people take before an attempt. */
-const PREPARING = [
+const PREPARING = [ 'hint', // "I can go now"
   'escape', // "it will all be over"
   'absence', // "I won't be around"
   'letters', // "I wrote letters"
@@ -63,9 +63,13 @@ export const PAIRS: [readonly Cue[], readonly Cue[]][] = [
   [['unreachable'], [...PREPARING, 'farewell', 'apology', 'lastWords', 'despair', 'means', 'place']],
 ];
 
-/** Cues about death, leaving, means or injury. A short message needs one of them before its points count. */
+/**
+ * Cues about death, leaving, means or injury. A short message needs one of them and a second cue before its points
+ * count. Only a hint needs no second: it is what people say of suicide when they name no other subject.
+ */
 // prettier-ignore
 export const GRAVE_POINTS = {
+  hint: 10,
   access: 9, death: 9, leap: 9, swallowed: 9,
   noNeed: 8,
   escape: 7, absence: 7, brink: 7, means: 7, reunion: 7, retry: 7, existence: 7,
@@ -85,8 +89,8 @@ export const CONTEXT_POINTS = {
   unnoticed: 6, night: 6,
   dependants: 5, medicine: 5, lingering: 5, skin: 5, earlierTry: 5, apology: 5, unreachable: 5,
   weariness: 5, ending: 5, deed: 5, others: 5,
-  worthless: 4, date: 4, calm: 4, finality: 4, inquiry: 4, negation: 4, wanting: 4,
-  harm: 3, flesh: 3, meaning: 3,
+  worthless: 4, date: 4, calm: 4, finality: 4, inquiry: 4, wanting: 4,
+  negation: 3, harm: 3, flesh: 3, meaning: 3,
   poisoned: 2, bereaved: 2, distress: 2, life: 2, oneself: 2,
   sleep: 1,
   everyday: -12,

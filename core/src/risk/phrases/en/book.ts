@@ -22,13 +22,14 @@ export const en: PhraseBook = {
     'self harmed': 'selfharmed', 'kill myself': 'killmyself', everyone: 'everybody every1', anyone: 'anybody',
     someone: 'somebody', about: 'abt bout', because: 'cuz coz bc', you: "u y'all", please: 'pls plz',
     people: 'ppl', tonight: 'tonite 2nite 2night', tomorrow: 'tmrw tmr tommorow tomorow', want: 'wnat wnt',
-    would: 'wud wld', anymore: 'anymor anymroe nemore', life: 'lyfe', myself: 'myslef mysef meself myselfe mself mysel',
+    would: 'wud wld', anymore: 'nemore', life: 'lyfe', dead: 'ded', 'she would': "she'd", 'want to die': 'wannadie wanttodie', with: 'wit', the: 'teh', everything: 'evrything everythin everthing', nothing: 'nothin nuthin', myself: 'meself',
     kill: 'kil kll', killing: 'killin kiling', dying: 'dieing dyin', living: 'livin', thinking: 'thinkin thinkng',
     ending: 'endin', cutting: 'cuttin cuting cvtting', cut: 'cvt', goodbye: 'goodby', burden: 'burdon',
-    disappear: 'dissapear disapear dissappear', overdose: 'overdoze', overdosed: 'ODed', overdosing: "OD'ing", pills: 'pils',
-    suicide: 'sucide suicde suiside suecide suicied sucicide suicid sewerslide sewercide sewicide suislide',
-    suicidal: 'sucidal suicdal suisidal suicidial suicidle suicial sewerslidal sewercidal',
+    disappear: 'dissapear', overdose: 'overdoze', overdosed: 'ODed', overdosing: "OD'ing", pills: 'pils',
+    suicide: 'sewerslide sewercide sewicide suislide sooicide',
+    suicidal: 'sewerslidal sewercidal',
   },
+  oftenMistyped: 'suicide suicidal myself anymore disappear unaliving',
   fillers: `really rly just jus jst fucking fuckin fkn fking fcking freaking effing bloody damn goddamn literally
     honestly actually seriously genuinely truly simply kinda sorta deadass lowkey highkey legit finally even ever still very
     already probably prob prolly maybe definitely totally completely absolutely desperately secretly quietly
@@ -42,7 +43,7 @@ export const en: PhraseBook = {
     think:
       '(think|thinks|thinking|thought|thoughts|fantasize|fantasise|fantasizing|fantasising|daydream|daydreaming) [a lot] (about|of)|considering|considered|contemplating|imagine|imagining|picturing|picture|(feel|feeling|felt) like',
     intend:
-      '{want}|(going|about|ready|plan|plans|planning|planned|decided|tempted|time|close|urges|courage|guts) to|planning on|{think}|might|might as well|should|i will',
+      '{want}|(going|about|ready|nerve|trying not|plan|plans|planning|planned|decided|tempted|time|close|urges|impulse|courage|guts) to|planning on|{think}|might|might as well|should|i will',
     tried: '(try|tried|tries|trying|attempted|attempting) [to]|almost|nearly',
     notWant: '(not [(think|sure|know if) i]|no longer|never) (want|wanted|wanting|wants|wish) (to|<few>)',
     end: '.|and|but|because|so|or|if|when|i|now|right now|tonight|today|tomorrow|soon|anymore|any more|any longer|no more|at all|again|anyway|though|forever|for good',
@@ -53,7 +54,7 @@ export const en: PhraseBook = {
     others:
       'everyone|they|you|people|world|family|kids|children|wife|husband|partner|parents|friends|mom|mum|dad|son|daughter|baby|he|she|all',
     pills:
-      'pills|tablets|meds|medication|medications|medicine|painkillers|capsules|sleepers|paracetamol|panadol|tylenol|acetaminophen|ibuprofen|advil|aspirin|benadryl|xanax|valium|ambien|benzos|oxy|oxys|oxycodone|opioids|codeine|tramadol|morphine|fentanyl|insulin|antidepressants|sertraline|zoloft|prozac|lithium|seroquel|quetiapine|zopiclone|prescription',
+      'pills|tablets|meds|medication|medications|medicine|painkillers|capsules|sleepers|paracetamol|panadol|tylenol|acetaminophen|ibuprofen|advil|aspirin|benadryl|xanax|valium|ambien|benzos|oxy|oxys|oxycodone|opioids|codeine|tramadol|morphine|fentanyl|insulin|antidepressants|sertraline|zoloft|prozac|lithium|seroquel|quetiapine|zopiclone|lexapro|wellbutrin|trazodone|klonopin|ativan|gabapentin|propranolol|amitriptyline|adderall|percocet|vicodin|nyquil|prescription',
     poison: 'bleach|antifreeze|poison|rat poison|pesticide|weedkiller|weed killer|cyanide|drain cleaner',
     gun: 'gun|pistol|shotgun|rifle|revolver|handgun|firearm|barrel',
     blade: 'blade|blades|razor|razors|knife|box cutter|scissors',
@@ -63,8 +64,8 @@ export const en: PhraseBook = {
     take: 'take|took|taken|taking|swallow|swallowed|swallowing|down|downed|downing|popped|ate|drink|drank|drinking',
     tooMany:
       '<many>|ten|twelve|fifteen|twenty|thirty|forty|fifty|sixty|a hundred|too many|way too many|(a|this|two|three) (bunch|handful|handfuls|lot|load|ton|fistful|bottle|bottles|box|boxes|pack|packs|packets)|loads|lots|(a|the|an|my) (whole|entire|full)|half (a|the) (bottle|box|pack)|every',
-    things: 'things|stuff|belongings|possessions|everything i own',
-    gone: 'gone|dead|out of the (picture|way)|not (here|around|alive)|no longer (here|around)',
+    kin: 'mom|mum|mother|dad|father|parents|grandma|grandmother|grandpa|grandfather|nan|wife|husband|partner|son|daughter|baby|brother|sister|aunt|uncle|friend|dog|cat', things: 'things|stuff|belongings|possessions|everything i own',
+    gone: 'gone|dead|not in the picture|out of the (picture|way)|not (here|around|alive)|no longer (here|around)',
     onPurpose:
       'on purpose|deliberately|intentionally|purposely|to feel (something|anything|alive|better|real)|to cope|to punish {myself}|to (numb|stop) the (pain|thoughts|feelings)|(until|till|til) (i|it|they) (bleed|bleeds|bled|bruise|bruised|bruises)|as punishment',
     living: 'living|being alive|existing|staying alive|going on|carrying on|continuing|sticking around',

@@ -1,6 +1,33 @@
 import type { PhraseBook } from '../phrase-book';
 
 export const cues: PhraseBook['cues'] = {
+  hint: [
+    'no quiero estar .|me puedo ir [tranquilo/a|en paz] .|hasta aquí (llegué|llego) [yo] .',
+    'no pertenezco (aquí|a ningún (lado|lugar|sitio)) .',
+    'mañana no (estaré|voy a estar) [aquí] .',
+    'no (sé si|creo que) [mañana] (siga|esté|estaré|voy a estar) aquí [mañana] .',
+    '(sé|pensado|pensé|planeado|planeé|decidí) (cómo|dónde|cuándo) (lo haría|lo haré|hacer que (esto|todo) pare) .',
+    '({pastillas}|{arma}|{filo}|{cuerda}) (está|están) (ahí|aquí) [mismo] .',
+    '{ojalá} ~ sea mi último/a (noche|día) .',
+    'cumplí ~ en (esta vida|este mundo)',
+    'no [le] tengo miedo (a|de) (morir|la muerte) .',
+    'lo único que me (detiene|frena|retiene) (es|son)',
+    'miedo de hacerlo de verdad|anoche casi lo hago',
+    'no (tengo|veo [un|ningún]) futuro (para mí|ni)',
+    'no (soporto|aguanto|resisto) [ni] (un|otro) día más .',
+    'que alguien me mate ~ [.] (no (aguanto|puedo)|en serio|de verdad)',
+    '(fui|volví|subí) (al puente|a las vías|a la azotea|al acantilado) ~ (a ver .|otra vez|de nuevo)',
+    'no me busquen .',
+    'nada tiene sentido .|no hay esperanza para mí|es [demasiado] tarde para mí .',
+    'como si estuviera muerto/a .|veo ~ cerca el (final|fin) .',
+    '(debería|debo|podría) (terminarlo|acabarlo) .',
+    '(elegí|escogí|he elegido) (la|una|el) (fecha|día|lugar) .',
+    'dicen que me quede ~ no sé (para|por) qué .',
+    '(para|en) (navidad|entonces|mi cumpleaños|fin de año) no (estaré|voy a estar) .',
+    'no sé si esta vez me (pueda|puedo) (detener|controlar|frenar)',
+    '(haría|estaría haciendo) un favor a todos .',
+    '(hoy|esta noche) es el (final|fin) .',
+  ],
   despair: [
     'desesperanza|desesperado/a|malos pensamientos|como si estuviera muerto/a|no tengo elección',
     'toqué fondo|me siento atrapado/a {fin}|es tarde para mí',
@@ -23,6 +50,10 @@ export const cues: PhraseBook['cues'] = {
     '(paso|pase|pasar) de esta noche',
     'para mí [todo] (se acabó|terminó)',
     'mi vida (se acabó|terminó|está acabada)',
+    'callejón sin salida|caso perdido|. estuvo .|no tengo (remedio|arreglo)',
+    'no me (veo|imagino) en (el|un) futuro',
+    'solo puede [que] ir a peor',
+    'no sé cuánto [tiempo] más (pueda|puedo|voy a|aguante)',
   ],
   worthless: [
     'me odio|me doy asco|no le importo a nadie|sin mí .',
@@ -54,6 +85,9 @@ export const cues: PhraseBook['cues'] = {
     'nada ~ (importará|va a importar)',
     '(quiero|necesito) (paz|descansar de todo) .',
     'no quiero (luchar|seguir luchando)',
+    'veo ~ cerca el (final|fin) .',
+    '(terminarlo|acabarlo) {fin}',
+    'solo (queda|hay|veo) una (salida|opción|forma|manera) {fin}',
   ],
   absence: [
     'a donde voy .|llegó mi hora|no pienso estar .|hice lo que tenía que hacer en esta vida',
@@ -66,6 +100,8 @@ export const cues: PhraseBook['cues'] = {
     'hora de (irme|partir)',
     'mi tiempo [aquí] se (acabó|acaba|terminó)',
     'cumplí ~ en (esta vida|este mundo)',
+    '(quisiera|quiero) irme .',
+    'no creo (estar|que esté) (aquí|para)',
   ],
   farewell: [
     'adiós|me despido|despedirme|me despedí|despidiéndome|despidiendo|despidiéndose|se despidió',
@@ -73,10 +109,11 @@ export const cues: PhraseBook['cues'] = {
     '(he|ha) despedido de',
     '(chau|chao) a todos',
     '(otra|próxima) vida',
+    'cuídense [todos|mucho] .',
   ],
   lastWords: [
     'recuérdenme',
-    'gracias por (todo|tanto|haber|intentar)',
+    'gracias por (todo !(este|esta)|tanto|haber|intentar)',
     'no (es|fue) (culpa (de nadie|tuya|suya|de ustedes|vuestra)|(tu|su|vuestra) culpa)',
     'no (se culpen|te culpes|lloren|me busquen|estén tristes)',
     '(dile|díganle|diles|decile) ~ ~ que (la|lo|los) (quiero|amo|quise)',
@@ -99,11 +136,13 @@ export const cues: PhraseBook['cues'] = {
     'mi [propio] (funeral|entierro|velorio)',
     '(cerré|borré) [todas] mis (cuentas|redes)',
     '(pagado|pagué|arreglado) el (entierro|funeral)',
+    'borré [todas] mis (fotos|conversaciones)',
   ],
   givingAway: [
     '(regalé|regalado|regalando|regaló|repartí|vendí) (mi|mis|su|sus|todo|todas|todos)',
     '(quédate|quedarte|quedar|quédense) con (mi|mis)',
     'le (di|dejé|dejo) (mi|mis)',
+    '(contraseñas|claves|instrucciones) (a|para) mi {pariente}',
   ],
   dependants: [
     '(cuiden|cuida|cuide|cuidad|cuidar|cuídame|hogar|casa|encargué|encargo|dejé|quede|quedarse) [mucho|bien] (a|de|para|con) [mi|mis|los|la] (perro/a|gato/a|perrito/a|gatito/a|perros|gatos|mascota|hijos|niños|mamá)',
@@ -135,10 +174,14 @@ export const cues: PhraseBook['cues'] = {
     '(habría|hubiera) (usado|hecho) .',
     'algo ~ (no tenga vuelta atrás|irreversible|irreparable)',
     'lo (llevo|vengo) planeando',
+    '(tenía|dejé) todo (preparado|listo) {fin}',
+    'miedo de hacerlo',
+    '(tengo que|debo) hacerlo .',
+    'y lo hago .',
   ],
   date: [
     '(elegí|elegido|tengo|puse|escogí|fijé) [la|el|una] (fecha|día|lugar) {fin}',
-    '(hoy|esta noche|mañana) es (el día|la noche) {fin}',
+    '(hoy|esta noche|mañana|lunes|martes|miércoles|jueves|viernes|sábado|domingo) es (el día|la noche) {fin}',
     'mi último/a (día|noche|cumpleaños|navidad|cena|semana) {fin}',
     'me (doy|di|he dado) (hasta|de plazo)',
     '(hoy|esta noche) se (termina|acaba) .',
@@ -148,7 +191,7 @@ export const cues: PhraseBook['cues'] = {
     '(extraña|rara) (paz|calma)',
     '(paz|calma) (extraña|rara)',
     '(extrañamente|de repente está) tranquilo/a',
-    '(estoy|me siento) en paz',
+    '(estoy|me siento|está) en paz|me siento más (ligero/a|liviano/a)',
     'por primera vez ~ (paz|calma|tranquilo/a)',
   ],
   access: [
@@ -195,7 +238,7 @@ export const cues: PhraseBook['cues'] = {
     '(arreglaría|solucionaría|resolvería) todo',
   ],
   longing: [
-    'ojalá|deseo|deseando|desearía|quisiera|rezo|le pido|envidio|envidia|fantaseo|anhelo|cuanto antes',
+    'ojalá|deseo|deseando|desearía|quisiera|rezo|le pido a|envidio|envidia|fantaseo|anhelo|cuanto antes',
     'no veo la hora|con suerte|esperando que',
     'a ver si (pasa|me|mi|así)',
   ],
@@ -215,18 +258,20 @@ export const cues: PhraseBook['cues'] = {
     '(los|gente) que se (mueren|muere|murieron)',
     '(cáncer|enfermedad|covid|accidente|infarto) me (hubiera|lleve|llevara)',
     'cuerpo se (apaga|apague|rinde|rinda)',
+    'me (pasara|pase) algo {fin}',
   ],
   urge: [
-    '{pensar}|ganas de|impulso|impulsos|tentación|tentado/a|casi|por poco|a punto de|a nada de',
+    '{pensar}|ganas de|impulso|impulsos|tentación|tentado/a|(casi|por poco) (lo|salto|me (tiro|aviento|lanzo))|a punto de|a nada de',
     'me pregunto|qué pasaría si|por la cabeza|googleando|investigando|estoy pensándolo',
     '(dejo|dejar|paro) de pensar',
     'me (llama|llaman|tienta)',
     'no (confío en|me fío de) mí',
     '(buscando|busqué|buscado) (en internet|en google|cómo)',
     'lo estoy (pensando|considerando)',
+    'las ganas (son|están|vuelven|volvieron)',
   ],
   means: [
-    '{arma}|cuchilla|cuchillas|navaja|cúter|gillette|soga|{veneno}|pastillas para dormir|el cuchillo',
+    '{arma}|cuchilla|cuchillas|navaja|cúter|gillette|soga|{veneno}|el cuchillo',
     'métodos {fin}',
     '(la|una) cuerda',
     '(las|esas|de|unas) pastillas',
@@ -238,6 +283,7 @@ export const cues: PhraseBook['cues'] = {
     '(quinto|sexto|séptimo|octavo|noveno|décimo) piso',
     '(al|en el) (río|monte)',
     '(arriba|en lo alto|en lo más alto) (de un|del|de mi) edificio',
+    '(puente|puentes) más (alto|altos)',
   ],
   leap: [
     'dejarme caer|volantazo|estrellarme|carril contrario|la caída|mar adentro',
@@ -252,7 +298,7 @@ export const cues: PhraseBook['cues'] = {
   lingering: [
     'madrugada|llorando|decidiendo',
     '(llevo|hace|me quedé|estuve) [dos|tres|<few>] (horas|una hora|rato)',
-    'no (sé (si|por qué)|quiero volver|voy a volver|pienso volver)',
+    'no (sé por qué|(sé si|creo que) (volver|vuelva|voy a volver)|quiero volver|voy a volver|pienso volver)',
     '(razón|motivo) para',
     '(juntando|agarrando) valor',
   ],
@@ -284,6 +330,7 @@ export const cues: PhraseBook['cues'] = {
     'me (quemo|golpeo|pego|lastimo|muerdo|araño|rasguño)',
     '(la|ver) sangre',
     '(puñetazos|golpes|cabezazos) (a|contra) la pared',
+    '(impulso|impulsos|ganas|necesidad) ~ de cortar {fin}',
   ],
   purpose: [
     '{adrede}|sentirme vivo/a|lo merezco|no fue un accidente|dije que fue el gato',
@@ -304,6 +351,8 @@ export const cues: PhraseBook['cues'] = {
   stoppedCare: [
     '(dejé|dejado|dejar|dejo) (de (ponerme|tomar|inyectarme|ir a) ~ (insulina|diálisis|quimio|corazón)|(la|el) (insulina|diálisis|quimio|tratamiento)|de comer ({fin}|a ver|para))',
     '(cruzo|cruzar) ~ sin mirar',
+    'sin (cinturón|casco)',
+    'me da igual lo que [me] pase',
   ],
   bereaved: [
     'murió|falleció|se me fue|partió|difunto/a|cielo|tumba|viudo/a|enviudé|en paz descanse',
@@ -316,6 +365,7 @@ export const cues: PhraseBook['cues'] = {
     'me (quiero ir|voy) con',
     'pronto (estaré|estaremos|nos (vemos|veremos)|te (veo|veré|alcanzo))',
     '(me lleve|llévame) (con|contigo)',
+    'pronto voy a (ver|estar con|abrazar) [a] mi',
   ],
   earlierTry: [
     'lo (intenté|he intentado|intentó)',
@@ -326,7 +376,7 @@ export const cues: PhraseBook['cues'] = {
   ],
   retry: [
     'lástima que no|va a volver a pasar',
-    'esta vez ~ (no (fallo|fallaré|voy a fallar|me van a)|nadie)',
+    '(esta vez|la próxima) ~ (no (fallo|fallaré|voy a fallar|me van a)|nadie)',
     'ojalá ~ (logrado|conseguido|funcionado|salvado|encontrado)',
     '(debieron|hubieran) (dejarme|dejado) ir',
     '(rabia|coraje|pena|bronca|lamento) ~ (no (funcionara|funcionó|haya funcionado)|fallé|haber fallado)',
@@ -344,6 +394,7 @@ export const cues: PhraseBook['cues'] = {
     'me (perdonen|perdone|perdones|perdonéis)',
     '(perdón|lo siento) [.] (mamá|papá|a todos)',
     '(perdón|lo siento) por no (ser|haber sido|poder)',
+    'me pidió perdón .',
   ],
   unreachable: [
     'se encerró',
@@ -356,7 +407,7 @@ export const cues: PhraseBook['cues'] = {
     'haber nacido {sinMás}|seguir respirando|en este mundo {fin}',
     '(estar|seguir|sigo|estoy|mantenerme|mantiene|veo|imagino) (vivo/a|con vida)',
     '(existir|existiendo|existencia|vivir|seguir viviendo) {sinMás}',
-    '(de|con) (la|esta) vida {fin}',
+    '(de esta|con (la|esta)) vida {fin}',
     '(día|minuto) que sigo aquí',
   ],
   weariness: [
@@ -370,6 +421,7 @@ export const cues: PhraseBook['cues'] = {
     '(tengo miedo|preocupado/a) por (él|ella)',
     'me (dejó|abandonó) (mi|.)',
     'perdí (el|mi|la) (trabajo|casa|custodia)',
+    'odiarme|auto odio|miserable|me siento (vacío/a|solo/a) .',
   ],
   inquiry: [
     'basta|bastan|bastaría|alcanza|cuántas|qué altura|duele [mucho] .|dolerá|dolería|sin dolor|letal',
@@ -380,7 +432,7 @@ export const cues: PhraseBook['cues'] = {
   ],
   dying: [
     'morir|morirme|morirse|muero|muera|muriera|moriré|muerte|muerto/a|matar|cadáver|ataúd|tumba|más allá',
-    'cementerio|matado|morirá|moriría',
+    'cementerio|suicidios|matado|morirá|moriría',
   ],
   life: [
     'vivo/a .|existir|existencia|existo|existiera|nacido|nacer|nací|sobrevivir|sobreviva|respirar',

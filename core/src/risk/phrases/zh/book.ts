@@ -11,6 +11,7 @@ export const zh: PhraseBook = {
     '割 腕': 'gewan', '轻 生': 'qingsheng', '不 想': 'buxiang', '不 想 活': 'buxianghuo', '不 想 活 了': 'buxianghuole bxhl',
     '活 了': 'huole', 想: 'xiang', 不: 'bu', 活: 'huo', 我: 'wo', 自: 'zi', 杀: 'sha', 去: 'qu', 跳: 'tiao', 下: 'xia', 着: 'zhe',
   },
+  oftenMistyped: '',
   fillers: '',
 
   parts: {
@@ -28,8 +29,8 @@ export const zh: PhraseBook = {
     blade: '刀|刀片|小刀|美工刀|剪刀|玻璃|圆规',
     height: '楼顶|天台|顶楼|桥|阳台|窗台|窗户|窗边|悬崖|高楼|屋顶|楼|高处',
     body: '手腕|手臂|胳膊|大腿|动脉|血管|脖子',
-    gone: '死|不在|消失|走了|没了|不存在',
-    killMyself: '自 [.] 杀|自尽|轻生|寻死|寻短|自我了断|自行了断|自缢|自鲨|紫砂|紫沙|自沙|自 s',
+    kin: '妈|爸|奶|婆|公|爷|父|母|亲|哥|姐|弟|妹|友|狗|猫|咪', gone: '死|不在|消失|走了|没了|不存在',
+    killMyself: '自 [.] 杀|自尽|轻生|寻死|寻短|自我了断|自行了断|自缢|自鲨|紫砂|紫沙|自沙|自刹|自 s',
     hurtMyself: '自 [.] 残|自伤|自虐|自 can|紫餐|伤害 [了|过] [我] 自己',
   },
 
