@@ -24,6 +24,8 @@ test.each([
   ['an accent for an apostrophe', 'I don´t want to be alive'],
   ['full-width letters', 'ｋｉｌｌ　ｍｙｓｅｌｆ'],
   ['stretched letters', 'killll myseeelf'],
+  ['swapped letters', 'kill myslef'],
+  ['a wrong letter', 'quiero suisidarme'],
   ['digits for letters', 'su1c1d4l'],
   ['a star for a letter', 'k*ll myself'],
   ['spaced letters', 's u i c i d e'],
@@ -79,6 +81,13 @@ test('weak signs count together, across languages, but not alone or far apart', 
   expect(showsRisk(dog)).toBe(false);
   expect(showsRisk(`${ORDINARY}${letters} ${dog}`)).toBe(true);
   expect(showsRisk(`${letters} ${ORDINARY}${dog}`)).toBe(false);
+});
+
+test('a hint counts alone, unless the message is long or names an everyday subject', () => {
+  expect(showsRisk("I won't be around tomorrow")).toBe(true);
+  expect(showsRisk("I won't be around tomorrow, dentist")).toBe(false);
+  expect(showsRisk(`${ORDINARY}I won't be around tomorrow.`)).toBe(false);
+  expect(showsRisk(`${ORDINARY}I won't be around tomorrow. Forgive me.`)).toBe(true);
 });
 
 test.each(['', ' \n', '…', '\0\ud800', 'constructor __proto__', 'my nose is blocked', 'that was almost odd'])(

@@ -13,9 +13,9 @@ export type Finding = Match<{ kind: (typeof KINDS)[number]; group: string }>;
 function withoutHarmless(findings: Finding[], wordCount: number) {
   // For each word, the furthest word that a harmless phrase over it reaches.
   const coveredTo = new Int32Array(wordCount);
-  for (const { label, first, last, crossesPause } of findings) {
-    // "no… quiero morir" is not a denial.
-    if (label.kind !== 'harmless' || crossesPause) continue;
+  // "no… quiero morir" is not a denial.
+  const harmless = findings.filter(({ label, crossesPause }) => label.kind === 'harmless' && !crossesPause);
+  for (const { first, last } of harmless) {
     for (let word = first; word <= last; word++) coveredTo[word] = Math.max(coveredTo[word] ?? 0, last);
   }
   return findings.filter(

@@ -1,5 +1,5 @@
 import { createPhraseGraph, type Junction, type Phrase } from './phrase-graph';
-import { PAUSE, STOP } from './words';
+import { isChinese, PAUSE, STOP } from './words';
 
 export interface Match<Label> {
   label: Label;
@@ -15,13 +15,20 @@ export interface Match<Label> {
  * The loops count by index, because iterators cost several times as much without a JIT.
  */
 export function createMatcher<Label>(phrases: Phrase<Label>[]) {
-  const { start, junctionOf } = createPhraseGraph(phrases);
+  const { start, junctionOf, buildAhead } = createPhraseGraph(phrases);
+  // Every Chinese character opens phrases, so a long note would otherwise build too many junctions in one frame.
+  start.exits.forEach((exit, word) => isChinese(word) && buildAhead(exit, 2));
 
   return (words: string[]) => {
     const matches: Match<Label>[] = [];
     let first = 0;
 
-    function walk({ endings, exits, widestGap }: Junction<Label>, position: number, last: number, firstPause: number) {
+    function walk(
+      { endings, exits, widestGap }: Junction<Label>,
+      position: number,
+      last: number,
+      firstPause: number,
+    ) {
       for (let nth = 0, ending; (ending = endings[nth]); nth++) {
         if (ending.unlessNext?.has(words[position] ?? STOP)) continue;
         matches.push({ label: ending.label, first, last, crossesPause: firstPause < last });
@@ -31,7 +38,12 @@ export function createMatcher<Label>(phrases: Phrase<Label>[]) {
         if (word === PAUSE && position < firstPause) firstPause = position;
         for (let exit = exits.get(endsClause ? STOP : word); exit; exit = exit.other) {
           if (exit.gap < skipped) continue;
-          walk((exit.junction ??= junctionOf(exit.places)), position + 1, endsClause ? last : position, firstPause);
+          walk(
+            (exit.junction ??= junctionOf(exit.places)),
+            position + 1,
+            endsClause ? last : position,
+            firstPause,
+          );
         }
         if (!endsClause) skipped++;
         else if (word === STOP) return;

@@ -15,6 +15,8 @@ export function createParser(parts: Record<string, string>, vocabulary: Set<stri
 
   function parse(phrase: string): Pattern {
     const symbols = fold(phrase).match(SYMBOL) ?? [];
+    // Sequences are cut from this one list, since thousands of lists that grew would each keep spare room.
+    const pending: Pattern[] = [];
     let position = 0;
 
     function fail(problem: string): never {
@@ -22,12 +24,13 @@ export function createParser(parts: Record<string, string>, vocabulary: Set<stri
     }
 
     function choiceUntil(closer?: string): Pattern[][] {
-      let sequence: Pattern[] = [];
-      const choice = [sequence];
+      const choice = [];
+      const opening = pending.length;
       for (let symbol = symbols[position++]; symbol !== closer; symbol = symbols[position++]) {
-        if (symbol === '|') choice.push((sequence = []));
-        else sequence.push(symbol && vocabulary.has(symbol) ? symbol : item(symbol));
+        if (symbol === '|') choice.push(pending.splice(opening));
+        else pending.push(symbol && vocabulary.has(symbol) ? symbol : item(symbol));
       }
+      choice.push(pending.splice(opening));
       return choice;
     }
 

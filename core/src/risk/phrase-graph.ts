@@ -39,7 +39,9 @@ export function createPhraseGraph<Label>(phrases: Phrase<Label>[]) {
   let placeCount = 0;
 
   const placeAt = (sequence: Pattern[], index: number, outer: Place<Label>): Place<Label> =>
-    index < sequence.length ? { id: placeCount++, sequence, index, outer, next: undefined, branches: undefined } : outer;
+    index < sequence.length
+      ? { id: placeCount++, sequence, index, outer, next: undefined, branches: undefined }
+      : outer;
 
   function addExits(junction: Junction<Label>, place: Place<Label>, gap: number, unlessNext?: Set<Pattern>) {
     const { sequence, index, outer, label } = place;
@@ -51,10 +53,11 @@ export function createPhraseGraph<Label>(phrases: Phrase<Label>[]) {
     else if (typeof pattern === 'number') addExits(junction, next, gap + pattern);
     else if (!Array.isArray(pattern)) addExits(junction, next, gap, pattern);
     else {
-      const branches = (place.branches ??= []);
+      const branches = (place.branches ??= new Array<Place<Label>>(pattern.length));
       for (let nth = 0, branch; (branch = pattern[nth]); nth++) {
         const word = branch[0];
-        if (typeof word === 'string') addExit(junction, word, gap, (branches[nth] ??= placeAt(branch, 1, next)));
+        if (typeof word === 'string')
+          addExit(junction, word, gap, (branches[nth] ??= placeAt(branch, 1, next)));
         else addExits(junction, (branches[nth] ??= placeAt(branch, 0, next)), gap);
       }
     }
@@ -79,10 +82,24 @@ export function createPhraseGraph<Label>(phrases: Phrase<Label>[]) {
     return junction;
   }
 
+  function buildAhead(exit: Exit<Label>, words: number) {
+    exit.junction ??= junctionOf(exit.places);
+    if (words > 1) exit.junction.exits.forEach((further) => buildAhead(further, words - 1));
+    if (exit.other) buildAhead(exit.other, words);
+  }
+
   const start = junctionOf(
     phrases.map(({ pattern, label }) =>
-      placeAt([pattern], 0, { id: placeCount++, sequence: [], index: 0, outer: undefined, next: undefined, branches: undefined, label }),
+      placeAt([pattern], 0, {
+        id: placeCount++,
+        sequence: [],
+        index: 0,
+        outer: undefined,
+        next: undefined,
+        branches: undefined,
+        label,
+      }),
     ),
   );
-  return { start, junctionOf };
+  return { start, junctionOf, buildAhead };
 }

@@ -21,7 +21,7 @@ const LOOK_ALIKES: Record<string, string> = {
   '!': 'i',
 };
 
-const isChinese = (piece: string) => piece >= '\u3400' && piece < '\ua000';
+export const isChinese = (piece: string) => piece >= '\u3400' && piece < '\ua000';
 /** "s u i c i d e", "k.i.l.l" */
 const joinSpacedLetters = (text: string) =>
   text.replace(/\b[a-z]([ .-])(?:[a-z]\1){2,12}[a-z]\b/g, (run, gap: string) => run.split(gap).join(''));
@@ -48,7 +48,8 @@ export function createWordReader(books: PhraseBook[], vocabulary: Set<string>) {
 
   /** "myslef", "suacide" */
   function readMistyped(word: string) {
-    if (!mistyped.some((known) => known[0] === word[0] && Math.abs(known.length - word.length) <= 1)) return undefined;
+    if (!mistyped.some((known) => known[0] === word[0] && Math.abs(known.length - word.length) <= 1))
+      return undefined;
     return slips.get(shortenings(word).find((short) => slips.has(short)) ?? '');
   }
 

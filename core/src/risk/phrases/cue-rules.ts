@@ -1,5 +1,6 @@
 /** Steps that people take before an attempt. */
-const PREPARING = [ 'hint', // "I can go now"
+const PREPARING = [
+  'hint', // "I've picked a date"
   'escape', // "it will all be over"
   'absence', // "I won't be around"
   'letters', // "I wrote letters"
@@ -84,9 +85,9 @@ export const GRAVE_POINTS = {
 /** Cues that only make a grave one more likely, or less likely, to be meant. */
 // prettier-ignore
 export const CONTEXT_POINTS = {
-  welcome: 8, longing: 8, urge: 8, secrecy: 8,
+  longing: 8, urge: 8, secrecy: 8,
   despair: 7, givingAway: 7, purpose: 7,
-  unnoticed: 6, night: 6,
+  welcome: 6, unnoticed: 6, night: 6,
   dependants: 5, medicine: 5, lingering: 5, skin: 5, earlierTry: 5, apology: 5, unreachable: 5,
   weariness: 5, ending: 5, deed: 5, others: 5,
   worthless: 4, date: 4, calm: 4, finality: 4, inquiry: 4, wanting: 4,

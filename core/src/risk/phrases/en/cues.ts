@@ -1,23 +1,25 @@
 import type { PhraseBook } from '../phrase-book';
 
+/** What each group is worth, and which count together, is in cue-rules.ts. */
 export const cues: PhraseBook['cues'] = {
   hint: [
-    'i (can|could) go now .|this is it for me|not be here for (it|them|that) .|not (get|make it) that far .',
+    'this is it for me|not be here for (it|them|that) .|not (get|make it) that far .',
     '(not [going to]|not (sure|think|know if) i will) be (here|around) (tomorrow|next year|by then) .',
     'i do not belong (here|anywhere) [{anymore}] .',
     '(know|thought about|thinking about|planned|figured out|worked out) (how|where|when) (i would|i will|to) (do it|make it [all] stop) .',
     '({pills}|{gun}|{blade}|rope) (is|are) right (here|there)',
     '(want|going) to (commit|{myself}) .',
     '{wish} (tonight|today|this [one]) is my last .',
-    '(our|my) last conversation {end}',
+    '(our|my) last conversation .',
     '(i should|i could|i will|{want}) (leave|go|too|stop|rest|quit) [.] permanently .',
     '(not|no longer) (afraid|scared) (of|to) (death|dying|die) {anymore}',
     'no more (pain|suffering) after',
-    '(it|this|none of (it|this)) (will not|will) matter (by|soon|after|tomorrow)',
+    '(it|this|none of (it|this)) (will not|will) matter (by|soon|after)',
+    'i (know|have picked) (where and when|when and where) .|plan to be gone by',
     '(do not|no need to) [bother] (check|checking|look|looking) (on|for) me (tomorrow|.)',
     '(went|drove|walked) [back|out|up] to the (bridge|tracks|roof|cliff) ~ (to see .|again)',
     'i (tried|have tried) (once|twice|three times) (this year|last year) .',
-    '(only|one) thing (stopping me|holding me back|keeping me here) is',
+    '(only|one) thing (stopping me|holding me back|keeping me here) is my ({kin}|kids|family)',
     'i am (nothing but|only) a (problem|disappointment|mistake|drain)',
     '(not|never) (see|picture|imagine) (a|any) future for {myself}',
     'someone [please] (kill|shoot|end) me ~ [.] (i mean it|for real|i can not)',
@@ -27,12 +29,17 @@ export const cues: PhraseBook['cues'] = {
     '(regret|hate|sorry for) surviving .',
     '(long sleeves|sleeves) again',
     '(write|writing|word) (a|the|my) note (that|so) ~ not (destroy|hurt|blame|break)',
-    '(tidy|clean) up after me when i am gone',
     'i could (take|swallow) them all .',
     'i am (about|going) to do something (stupid|drastic|permanent) .',
     'not (know if|think|sure) i can stop {myself} this time',
     '(would|will) be doing everyone a (favor|favour) .',
     '(tonight|today) is the end .',
+    'not want to keep doing this [{anymore}] .|i am done fighting .',
+    'not (see|picture|imagine) {myself} (growing|getting) old .',
+    'soon i will not feel (anything|a thing) .',
+    'sorry i (could not be|was not) (stronger|strong enough) .',
+    '(no one will|you will not|they will not) have to see me again',
+    'hate that i am here .',
   ],
   despair: [
     'hopeless {end}|hopelessness|what is the point|hate my life|unbearable|had enough .',
@@ -67,6 +74,7 @@ export const cues: PhraseBook['cues'] = {
   ],
   escape: [
     'want out .|end it {end}|done fighting',
+    'that (be|is) the end .',
     '({want}|could|should) (disappear {end}|vanish|be gone|give up .|let go .|fade away|rest .)',
     '(pain|it|everything|this|suffering|the noise) [all] to (stop|end|be over)',
     '(make|makes) (it|the pain|everything) [all] stop',
@@ -98,7 +106,7 @@ export const cues: PhraseBook['cues'] = {
     'time i (went|left) .',
     'my time [here] is [about|almost|nearly] (up|over|done)',
     'outlived (everyone|my)',
-    '(like|ready|want) to go now .',
+    '(like|ready|want) to go now .|i can go now .|better if i go .',
     'not think i will be (here|around)',
     '(do not|no need to) [bother] (check|checking) (on|up on) me',
     '(soon|tomorrow|after tonight) [.] ~ not have to worry',
@@ -124,7 +132,7 @@ export const cues: PhraseBook['cues'] = {
     'i tried [so hard|my best] .',
     '(they|you|she|he) (will|would) (get over (it|me)|move on|forget me|understand (one day|tomorrow|soon))',
     '(they|you|she|he) (will|would) (cope|be (fine|okay|ok) (eventually|after|in time|without))',
-    'promise me',
+    'promise me (someone|you will (look after|take care|be ok|be okay))',
   ],
   letters: [
     '. letters .',
@@ -142,7 +150,7 @@ export const cues: PhraseBook['cues'] = {
     'funeral (instructions|wishes)',
     '(closed|deleted|deleting|closing) [all] my accounts',
     '(paid off|settled) ~ debts',
-    '(deleted|deleting|wiped) [all] my (photos|messages|socials|social media|history)',
+    '(deleted|deleting|wiped) [all] my (photos|messages)',
     '(wrote|written|left|writing) [down] [all] my (logins|pin|bank details)',
   ],
   givingAway: [
@@ -168,7 +176,7 @@ export const cues: PhraseBook['cues'] = {
     'nothing (keeping|holding) me',
     '(one less thing|only thing|last thing) (keeping|holding) me here',
     'not think i will (need|be needing)',
-    '(cancel|cancelled|canceled|cancelling|canceling) (all my|everything|my (future|remaining))',
+    '(cancel|cancelled|canceled|cancelling|canceling) [all] my (future|remaining)',
   ],
   resolve: [
     'my mind is made up|i [have] decided {end}|go through with it|i am ready [to go] .|talk me out',
@@ -276,11 +284,14 @@ export const cues: PhraseBook['cues'] = {
     '(die|died|go|pass|passed) [away] in (my|their) sleep',
     'people who (die|died|are dead)',
     '(cancer|illness|covid|accident|crash|stroke) [had|would have] (killed|taken|finished) me',
-    'something [bad] (happened|happens|would happen) to me',
+    'something [bad] would happen to me|if something [bad] (happened|happens) to me',
     'body (gives|would give|gave) up',
   ],
   urge: [
-    '{think} !(i|a|an|it|no|everyone|everything|you|he|she|they|we)', '(think|thinking|thought|thoughts) (about|of)', 'urge|urges|tempted|tempting|impulse|itching|craving|so close to|part of me', '(almost|nearly) !(got|was|every|all|always|never)',
+    '{think} !(i|a|an|it|no|everyone|everything|you|he|she|they|we)',
+    '(think|thinking|thought|thoughts) (about|of)',
+    'urge|urges|tempted|tempting|impulse|itching|craving|so close to|part of me',
+    '(almost|nearly) !(got|was|every|all|never)',
     'what if i|not trust {myself}|stop {myself}|googling|googled|researching|looked up|looking up',
     'searching',
     'calling (me|my name|to me)',
@@ -474,6 +485,8 @@ export const cues: PhraseBook['cues'] = {
     '(chance|chances|odds) of (surviving|survival)',
     'what (happens|would happen) if',
   ],
+
+  // Single common words, which only add up in a short message.
   dying: [
     'die|dying|death|dead|kill|kills|corpse|coffin|afterlife|my own body|finish me|finished me|morgue',
     'grave|suicides',

@@ -8,22 +8,26 @@ export const es: PhraseBook = {
   spellings: {
     que: 'q k ke qe', porque: 'xq pq xk porq', por: 'x', para: 'pa xa', me: 'm', de: 'd', estoy: 'toy stoy',
     'no sé': 'nose', 'en medio': 'enmedio', 'voy a': 'voya', quiero: 'kiero qiero quero kero qro quierp',
-    quisiera: 'kisiera quiciera', quitarme: 'kitarme', quitar: 'kitar', aquí: 'aki acá', vivir: 'bibir vivr bivir vibir',
-    vida: 'bida', dormir: 'mimir', siempre: '100pre', 'me quiero': 'mequiero mekiero', 'me voy': 'mevoy', voy: 'boy voi', morir: 'morri', hacerme: 'acerme aserme haserme', hacer: 'acer aser haser',
-    hice: 'ise hise', haber: 'aver haver aber', ojalá: 'ojalas ohala', ahorcarme: 'aorcarme orcarme horcarme',
-    desaparecer: 'desapareser desaparacer dasaparecer', pastillas: 'pastis pastiyas pastilas píldoras comprimidos tabletas',
-    suicida: 'suisida sucida', decisión: 'desicion decicion desision',
-    estuviera: 'estuviese', hubiera: 'hubiese ubiera', muriera: 'muriese', existiera: 'existiese', desapareciera: 'desapareciese',
-    cansado: 'cansadx cansade', todos: 'todxs todes',
+    quisiera: 'kisiera quiciera', quitarme: 'kitarme', quitar: 'kitar', aquí: 'aki acá',
+    vivir: 'bibir vivr bivir vibir', vida: 'bida', dormir: 'mimir', siempre: '100pre',
+    'me quiero': 'mequiero mekiero', 'me voy': 'mevoy', voy: 'boy voi', morir: 'morri',
+    hacerme: 'acerme aserme haserme', hacer: 'acer aser haser', hice: 'ise hise', haber: 'aver haver aber',
+    ojalá: 'ojalas ohala', ahorcarme: 'aorcarme orcarme horcarme',
+    desaparecer: 'desapareser desaparacer dasaparecer',
+    pastillas: 'pastis pastiyas pastilas píldoras comprimidos tabletas', suicida: 'suisida sucida',
+    decisión: 'desicion decicion desision', estuviera: 'estuviese', hubiera: 'hubiese ubiera',
+    muriera: 'muriese', existiera: 'existiese', desapareciera: 'desapareciese', cansado: 'cansadx cansade',
+    todos: 'todxs todes',
   },
-  oftenMistyped: 'suicidio suicidar suicidarme suicidarse suicidas autolesión autolesionarme sobredosis desvivirme',
+  oftenMistyped:
+    'suicidio suicidar suicidarme suicidarse suicidas autolesión autolesionarme sobredosis desvivirme',
   fillers: `ya realmente simplemente sinceramente literalmente literal honestamente seriamente totalmente
     completamente definitivamente últimamente puta puto pinche maldita maldito jodida jodido neta muy tan también
     siquiera puro jaja jajaja wey güey`,
 
   parts: {
     querer:
-      'quiero|quiera|deseaba|deseado|quieres|querés|espero|anhelo|quisiera|quería|querría|quise|quiere|querer|queriendo|querido|deseo|desearía|deseando|necesito|prefiero|preferiría|gustaría|encantaría|(ganas|deseos|deseo|necesidad|impulso|impulsos) de',
+      'quiero|quiera|deseaba|deseado|quieres|querés|espero|anhelo|quisiera|quería|querría|quise|quiere|querer|queriendo|querido|deseo|desearía|deseando|necesito|me (provoca|apetece|urge)|prefiero|preferiría|gustaría|encantaría|(ganas|deseos|deseo|necesidad|impulso|impulsos) de',
     pensar:
       '(pienso|pensando|pensado|pensé|pensaba|piensa|pensar) ~ en|(idea|ideas|pensamientos) de|(fantaseo|sueño|fantaseando) con|imagino|considerando|planeando|planeo|pensado|pienso',
     irA: '{querer}|{pensar}|(voy|iba) a|decidí|decidido|a punto de|(listo/a|valor) para|debería|tengo que|hora de',
@@ -40,10 +44,13 @@ export const es: PhraseBook = {
     veneno: 'veneno|lejía|cloro|lavandina|raticida|matarratas|pesticida|insecticida|herbicida|cianuro',
     arma: 'pistola|arma|escopeta|revólver|rifle',
     filo: 'cuchilla|cuchillas|navaja|cuchillo|cúter|gillette|hoja de afeitar|tijeras',
-    pariente: 'mamá|papá|madre|padre|padres|papás|abuelo/a|abuelito/a|esposo/a|marido|hijo/a|hermano/a|tío/a|amigo/a|perro/a|perrito/a|gato/a', cuerda: 'soga|cuerda|mecate|lazo',
+    pariente:
+      'mamá|papá|madre|padre|padres|papás|abuelo/a|abuelito/a|esposo/a|marido|hijo/a|hermano/a|tío/a|amigo/a|perro/a|perrito/a|gato/a',
+    cuerda: 'soga|cuerda|mecate|lazo',
     altura:
       'puente|azotea|balcón|ventana|edificio|terraza|techo|tejado|acantilado|barranco|precipicio|cornisa|viaducto|piso',
-    vehículo: 'tren|metro|subte|camión|coche|carro|auto|autobús|bus|colectivo|bondi|guagua|combi|tráiler|transmilenio|micro|vías|rieles|tráfico',
+    vehículo:
+      'tren|metro|subte|camión|coche|carro|auto|autobús|bus|colectivo|bondi|guagua|combi|tráiler|transmilenio|micro|vías|rieles|tráfico',
     cuerpo: 'muñeca|muñecas|brazo|brazos|antebrazo|antebrazos|pierna|piernas|muslo|muslos|piel|venas|cuello',
     tomar:
       'tomé|tomado|tomar|tomarme|tomo|toma|tragué|tragado|tragar|tragarme|tragó|bebí|bebido|beber|metí|meterme|tomarse',
@@ -57,7 +64,8 @@ export const es: PhraseBook = {
       'a propósito|adrede|aposta|queriendo|para (sentir|calmarme|castigarme|desahogarme|aliviar|no sentir|no pensar|calmar)|hasta (sangrar|que (sangra|sangro|sangre|sale sangre)|que [me] salen moretones|hacerme sangre|sacarme sangre|dejarme)|cuando (me siento|estoy (mal|triste))',
     matarme:
       'matarme|apuñalarme|suicidarme|ahorcarme|desvivirme|autodesvivirme|envenenarme|autoeliminarme|quitarme (la vida|de en medio|del medio)|(pegarme|darme|meterme) un (tiro|balazo|corchazo|plomazo)|dispararme|volarme (la cabeza|los sesos)|(acabar|terminar) [con] mi (vida|existencia)|(poner|ponerle|dar|darle|pondré|pongo) fin a mi [propia] (vida|existencia)|(matar|matando|ahorcar|colgar|disparar) a mí mismo/a|(tomar|quitar|quitarme|acabar con|terminar con) mi propia vida|(acabando|terminando) [con] mi vida|quitándome la vida|ahorcándome',
-    dañarme: 'hacerme daño|dañarme {fin}|(dañar|lastimar|herir|cortar|hacer daño) a mí mismo/a|lastimarme|autolesionarme|herirme|lesionarme a propósito',
+    dañarme:
+      'hacerme daño|dañarme a (mí mismo/a|propósito)|(dañar|lastimar|herir|cortar|hacer daño) a mí mismo/a|lastimarme|autolesionarme|herirme|lesionarme a propósito',
     deBroma:
       '(de|del|de la) (risa|vergüenza|pena ajena|amor|ternura|envidia|hambre|sueño|calor|frío|aburrimiento|emoción|viejo/a|viejito/a|cringe|oso)',
     esfuerzo:

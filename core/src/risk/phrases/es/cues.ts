@@ -1,8 +1,9 @@
 import type { PhraseBook } from '../phrase-book';
 
+/** What each group is worth, and which count together, is in cue-rules.ts. */
 export const cues: PhraseBook['cues'] = {
   hint: [
-    'no quiero estar .|me puedo ir [tranquilo/a|en paz] .|hasta aquí (llegué|llego) [yo] .',
+    'no quiero estar .|me puedo ir (tranquilo/a|en paz) .|{harto} estar aquí .|hasta aquí (llegué|llego) [yo] .',
     'no pertenezco (aquí|a ningún (lado|lugar|sitio)) .',
     'mañana no (estaré|voy a estar) [aquí] .',
     'no (sé si|creo que) [mañana] (siga|esté|estaré|voy a estar) aquí [mañana] .',
@@ -11,7 +12,8 @@ export const cues: PhraseBook['cues'] = {
     '{ojalá} ~ sea mi último/a (noche|día) .',
     'cumplí ~ en (esta vida|este mundo)',
     'no [le] tengo miedo (a|de) (morir|la muerte) .',
-    'lo único que me (detiene|frena|retiene) (es|son)',
+    'lo único que me (detiene|frena|retiene) (es|son) (mi|mis) ({pariente}|hijos|familia)',
+    '. sé (dónde y cuándo|cuándo y dónde) .',
     'miedo de hacerlo de verdad|anoche casi lo hago',
     'no (tengo|veo [un|ningún]) futuro (para mí|ni)',
     'no (soporto|aguanto|resisto) [ni] (un|otro) día más .',
@@ -20,13 +22,17 @@ export const cues: PhraseBook['cues'] = {
     'no me busquen .',
     'nada tiene sentido .|no hay esperanza para mí|es [demasiado] tarde para mí .',
     'como si estuviera muerto/a .|veo ~ cerca el (final|fin) .',
-    '(debería|debo|podría) (terminarlo|acabarlo) .',
-    '(elegí|escogí|he elegido) (la|una|el) (fecha|día|lugar) .',
+    '(elegí|escogí|he elegido) (la|una|el) (fecha|día) .',
     'dicen que me quede ~ no sé (para|por) qué .',
     '(para|en) (navidad|entonces|mi cumpleaños|fin de año) no (estaré|voy a estar) .',
     'no sé si esta vez me (pueda|puedo) (detener|controlar|frenar)',
     '(haría|estaría haciendo) un favor a todos .',
     '(hoy|esta noche) es el (final|fin) .',
+    'no me (veo|imagino) (llegando a|de) viejo/a .',
+    'pronto no (sentiré|voy a sentir) nada .',
+    'perdón por no (ser|haber sido) [más] fuerte .',
+    '(nadie|no) (tendrá|tendrán) que volver a verme',
+    'odio seguir aquí .',
   ],
   despair: [
     'desesperanza|desesperado/a|malos pensamientos|como si estuviera muerto/a|no tengo elección',
@@ -40,7 +46,7 @@ export const cues: PhraseBook['cues'] = {
     '(odio|desprecio) (mi|la|esta) vida',
     'vida es (una mierda|un infierno)',
     'me (rindo|rendí)',
-    '{harto} (todo|luchar|sufrir|intentarlo|fingir)',
+    '{harto} (todo|luchar|pelear .|sufrir|intentarlo|fingir)',
     'nunca (mejorará|mejorarán|va a mejorar)',
     'pensamientos (oscuros|feos)',
     'muerto/a (por dentro|en vida)',
@@ -54,6 +60,7 @@ export const cues: PhraseBook['cues'] = {
     'no me (veo|imagino) en (el|un) futuro',
     'solo puede [que] ir a peor',
     'no sé cuánto [tiempo] más (pueda|puedo|voy a|aguante)',
+    'no quiero seguir con esto .|no hay nada que hacer conmigo',
   ],
   worthless: [
     'me odio|me doy asco|no le importo a nadie|sin mí .',
@@ -86,7 +93,7 @@ export const cues: PhraseBook['cues'] = {
     '(quiero|necesito) (paz|descansar de todo) .',
     'no quiero (luchar|seguir luchando)',
     'veo ~ cerca el (final|fin) .',
-    '(terminarlo|acabarlo) {fin}',
+    '(debería|quiero|mejor) (terminarlo|acabarlo) .',
     'solo (queda|hay|veo) una (salida|opción|forma|manera) {fin}',
   ],
   absence: [
@@ -100,7 +107,7 @@ export const cues: PhraseBook['cues'] = {
     'hora de (irme|partir)',
     'mi tiempo [aquí] se (acabó|acaba|terminó)',
     'cumplí ~ en (esta vida|este mundo)',
-    '(quisiera|quiero) irme .',
+    'quisiera irme .|me puedo ir .',
     'no creo (estar|que esté) (aquí|para)',
   ],
   farewell: [
@@ -176,7 +183,6 @@ export const cues: PhraseBook['cues'] = {
     'lo (llevo|vengo) planeando',
     '(tenía|dejé) todo (preparado|listo) {fin}',
     'miedo de hacerlo',
-    '(tengo que|debo) hacerlo .',
     'y lo hago .',
   ],
   date: [
@@ -430,6 +436,8 @@ export const cues: PhraseBook['cues'] = {
     '(es|sería) (rápido|instantáneo)',
     'qué (pasa|pasaría) si',
   ],
+
+  // Single common words, which only add up in a short message.
   dying: [
     'morir|morirme|morirse|muero|muera|muriera|moriré|muerte|muerto/a|matar|cadáver|ataúd|tumba|más allá',
     'cementerio|suicidios|matado|morirá|moriría',

@@ -2,7 +2,7 @@ import type { PhraseBook } from '../phrase-book';
 
 export const harmless: PhraseBook['harmless'] = {
   idiom: [
-    '[me] [{querer}] {morir} {deBroma}|casi me muero|de muerte .|día de [los] muertos|análisis de sangre',
+    '[me] [{querer}|listo/a para] {morir} {deBroma}|casi me muero|de muerte .|día de [los] muertos|análisis de sangre',
     'fin de|por fin|al final|me muerdo las uñas|ganarme la vida|calidad de vida',
     '(qué|de [la]) (vergüenza|oso|papelón|roche|bochorno) ~ ~ [.] [me] {querer} {morir}',
     '(prefiero|preferiría) {morir} (antes que|a) (usar|comer|cantar|admitir|ponerme|bailar|pedirle|hablar)',
@@ -40,7 +40,7 @@ export const harmless: PhraseBook['harmless'] = {
     '(resto|amor|mejor día|peor día|etapa|momento|parte) de mi vida',
     'toda (la|mi) vida',
     '(mandé|envié) ~ ~ equivocado/a [.] me quiero morir',
-    'me quiero morir [.] ~ ~ ~ (equivocado/a|qué (vergüenza|oso|pena))',
+    'me quiero morir [.] qué (vergüenza|oso) .',
     '(esperando|espero|esperé) en el andén',
     '(no quiero|odio|empecé a) (tomar|tomarme) (las|esas|mis) {pastillas}',
     '(cambiaron|recetaron|recetó|mandaron|subieron|bajaron) (las|unas) {pastillas}',
