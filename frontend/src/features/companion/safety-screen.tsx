@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { TopicCard } from '@/components/explanations';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 
@@ -20,16 +18,10 @@ export function SafetyScreen() {
     <Screen title={t('companion.safety.title')}>
       <Text tone="soft">{t('companion.consent.what')}</Text>
       {TOPICS.map(([topic, icon]) => (
-        <Card key={topic} className="gap-2">
-          <View className="flex-row items-center gap-2">
-            <Icon name={icon} tone="accent" />
-            <Text role="heading" aria-level={2} variant="strong" className="flex-1">
-              {t(`companion.safety.${topic}.title`)}
-            </Text>
-          </View>
+        <TopicCard key={topic} icon={icon} title={t(`companion.safety.${topic}.title`)}>
           {topic === 'recorded' && <Text tone="soft">{t('companion.consent.where')}</Text>}
           <Text tone="soft">{t(`companion.safety.${topic}.text`)}</Text>
-        </Card>
+        </TopicCard>
       ))}
       <Text variant="small" tone="muted">
         {t('common.disclaimer')}

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { checkRisk, prepareRiskCheck } from '@/lib/risk';
+import { useState } from 'react';
+import { checkRisk } from '@/lib/risk';
 import { isTooLong } from './chat/composer';
 import { forgetOlderPages } from './chat/thread';
 import { startConversation, useOpenConversation } from './history/conversations';
@@ -19,7 +19,6 @@ export function useChat() {
   const [awaitingConsent, setAwaitingConsent] = useState<TurnRequest>();
   const [hasDeclined, setHasDeclined] = useState(false);
   const turn = useTurn(link, choices?.sharesMoods ?? false);
-  useEffect(() => void prepareRiskCheck(), []);
 
   const conversationId = conversation.data;
   const isFree = availability === 'open' && !turn.isRunning && conversationId !== undefined;

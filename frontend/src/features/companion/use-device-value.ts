@@ -1,25 +1,18 @@
 import { useEffect, useState } from 'react';
-import { currentMember } from '@/store/session';
+import { useKeeper, useKept } from '@/lib/kept-values';
 
 /**
  * State that outlives the app, sealed on this device. Undefined until it has been read.
  * On a full disk it still works while the app is open.
  */
 export function useDeviceValue<Value>(name: string, initial: Value) {
-  const [{ cache }] = useState(currentMember);
-  const [stored, setStored] = useState<Value>();
+  const kept = useKept<Value>(name);
+  const stored = kept && (kept.value ?? initial);
+  const { keep } = useKeeper<Value>(name);
   const [changed, setChanged] = useState<Value>();
-
   useEffect(() => {
-    cache.get<Value>(name).then(
-      (value) => setStored(value ?? initial),
-      () => setStored(initial),
-    );
-  }, [cache, initial, name]);
-
-  useEffect(() => {
-    if (changed !== undefined) cache.set(name, changed).catch(() => undefined);
-  }, [cache, changed, name]);
+    if (changed !== undefined) void keep(changed);
+  }, [changed, keep]);
 
   const update = (change: (value: Value) => Value) =>
     setChanged((value) => change(value ?? stored ?? initial));

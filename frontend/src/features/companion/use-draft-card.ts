@@ -1,10 +1,9 @@
 import { COMPANION_LIMITS } from '@remanso/core/companion';
 import type { CardsShownRequest } from '@remanso/core/contracts';
 import { Mutex } from 'async-mutex';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { api } from '@/lib/api/client';
-import { checkRisk } from '@/lib/risk';
-import { useSettled } from '@/lib/use-settled';
+import { useShowsRisk } from '@/lib/use-shows-risk';
 import { useIsOnline } from '@/store/connection';
 import { currentMember } from '@/store/session';
 
@@ -28,11 +27,8 @@ const reportQuietly = (shown: number) =>
 
 /** Whether a draft that cannot be sent shows risk, so that its writer gets the Crisis card all the same. */
 export function useDraftCard(unsendable: string) {
-  const [showsRisk, setShowsRisk] = useState(false);
+  const showsRisk = useShowsRisk(unsendable, TYPING_PAUSE_MS);
   const isOnline = useIsOnline();
-
-  const settled = useSettled(unsendable, TYPING_PAUSE_MS);
-  useEffect(() => void checkRisk(settled).then(setShowsRisk, () => undefined), [settled]);
 
   useEffect(() => {
     if (showsRisk) reportQuietly(1);

@@ -1,10 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '@/components/use-announcement';
 
 /** Has a screen reader say a reply once it has ended, rather than piece by piece. */
 export function SpokenReply({ text }: { text: string }) {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return null;
 }

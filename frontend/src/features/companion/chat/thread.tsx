@@ -1,5 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
+import { readOn } from '@/components/paging';
 import { Loaded } from '@/components/states';
 import { queryClient } from '@/lib/query-client';
 import { recordsKey, useRecordPages } from '@/lib/records/use-records';
@@ -47,7 +48,7 @@ export function Thread({ conversationId, live, isActive, below, onRetry }: Threa
             rows={rows}
             below={below}
             isActive={isActive}
-            onOlder={() => void pages.fetchNextPage({ cancelRefetch: false })}
+            onOlder={() => void readOn(pages)}
             onOptions={setChosen}
             onRetry={retry}
           />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
+import { pagingProps } from '@/components/paging';
 import { Sheet } from '@/components/sheet';
 import { EmptyState, Loaded } from '@/components/states';
 import { Text } from '@/components/text';
@@ -84,7 +85,7 @@ export function ConversationsSheet({ openId, onOpen, onClose }: ConversationsPro
           <FlatList
             data={conversations}
             contentContainerClassName="grow gap-2 pb-4"
-            onEndReached={() => void pages.fetchNextPage({ cancelRefetch: false })}
+            {...pagingProps(pages)}
             ListEmptyComponent={
               <EmptyState
                 icon="chatbubbles-outline"

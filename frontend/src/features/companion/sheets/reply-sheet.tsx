@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { FailureNotice } from '@/components/notice';
+import { CopyButton } from '@/components/copy-button';
 import { Sheet } from '@/components/sheet';
 import { showToast } from '@/components/toast';
 import { ReportForm } from './report-form';
@@ -17,13 +15,10 @@ interface ReplySheetProps {
 export function ReplySheet({ text, onRetry, onClose }: ReplySheetProps) {
   const { t } = useTranslation();
   const [isReporting, setIsReporting] = useState(false);
-  const copy = useMutation({
-    async mutationFn() {
-      if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.');
-      onClose();
-      showToast(t('common.copied'));
-    },
-  });
+  const onCopied = () => {
+    onClose();
+    showToast(t('common.copied'));
+  };
   const retry = () => {
     onClose();
     onRetry?.();
@@ -38,8 +33,7 @@ export function ReplySheet({ text, onRetry, onClose }: ReplySheetProps) {
   }
   return (
     <Sheet title={t('companion.reply.options')} onClose={onClose}>
-      <FailureNotice error={copy.error} />
-      <Button look="quiet" icon="copy-outline" label={t('common.copy')} onPress={() => copy.mutate()} />
+      <CopyButton text={text} onCopied={onCopied} />
       {onRetry && <Button look="quiet" icon="refresh" label={t('companion.reply.again')} onPress={retry} />}
       <Button
         look="quiet"

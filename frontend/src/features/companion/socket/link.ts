@@ -7,14 +7,14 @@ const ANSWER_MS = 10_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-export interface LinkParts {
+interface LinkParts {
   open(events: SocketEvents): Socket;
   /** The access token, renewed first if it is the one that was rejected. */
   token(rejected?: string): Promise<string>;
 }
 
 /** `lost` means that the server is out of reach. `displaced` means that it keeps too many sockets of ours. */
-export type LinkEvent = ServerFrame | { type: 'lost' } | { type: 'displaced' };
+type LinkEvent = ServerFrame | { type: 'lost' } | { type: 'displaced' };
 
 /** A signed-in socket that stays up: it watches its own pulse, renews its token and comes back after a drop. */
 export class Link {

@@ -10,7 +10,7 @@ import { useIsOnline } from '@/store/connection';
 import { currentMember } from '@/store/session';
 import { Link } from './link';
 
-export type Availability = CompanionStatus['state'] | 'offline';
+type Availability = CompanionStatus['state'] | 'offline';
 
 const STATUS_KEY = ['companion', 'status'];
 const RECHECK_MS = 60_000;
