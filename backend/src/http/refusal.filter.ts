@@ -4,6 +4,8 @@ import type { FastifyReply } from 'fastify';
 import type { Logger } from '../logging/logger';
 import { Refusal } from './refusal';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 @Catch()
 export class RefusalFilter implements ExceptionFilter {
   constructor(private readonly logger: Logger) {}
@@ -15,6 +17,9 @@ export class RefusalFilter implements ExceptionFilter {
 
   private describe(error: unknown): RefusalBody {
     if (error instanceof Refusal) return { code: error.code, fields: error.fields };
+    // Of the rows that others refer to, only profiles are ever deleted: the account went during this request.
+    if ((error as { code?: unknown } | null)?.code === FOREIGN_KEY_VIOLATION)
+      return { code: 'unauthenticated' };
     const status = error instanceof HttpException ? error.getStatus() : 500;
     if (status === 404) return { code: 'not_found' };
     if (status === 413) return { code: 'too_large' };

@@ -10,9 +10,11 @@ import { RecordEntity } from './record.entity';
 // One statement. Taking revisions locks the member's counter until commit, so they become visible in order
 // and a pull can never step over one. They keep up with the database's clock, so that a restored backup
 // hands out none twice. A stored record yields only to a version that includes its own.
+// The profile is locked first, in the same order as account deletion, so that the two cannot deadlock.
 const PUSH = `
   WITH counter AS (
-    INSERT INTO revisions VALUES ($1, (extract(epoch FROM now()) * 1e6)::bigint + $2)
+    INSERT INTO revisions
+    SELECT id, (extract(epoch FROM now()) * 1e6)::bigint + $2 FROM profiles WHERE id = $1 FOR KEY SHARE
     ON CONFLICT (user_id) DO UPDATE SET latest = greatest(revisions.latest + $2, EXCLUDED.latest)
     RETURNING latest - $2 AS base
   )
