@@ -20,7 +20,8 @@ test('acceptance 2: a first entry is at the top, and the chart shows its day at 
 
   const point = page.getByTestId('mood-line').locator('circle');
   await expect(point).toHaveCount(1);
-  expect(await middleOf(point)).toBeCloseTo(await middleOf(screen(page).getByText('2', { exact: true })), -1);
+  const two = screen(page).getByText('2', { exact: true });
+  await expect.poll(async () => (await middleOf(point)) - (await middleOf(two))).toBeCloseTo(0, -1);
 });
 
 test('acceptance 3: three low entries tagged sleep list it under low days', async ({ page }) => {

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { TopicCard } from '@/components/explanations';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 
@@ -19,15 +17,9 @@ export function PrivacyScreen() {
     <Screen title={t('data.privacy.title')}>
       <Text tone="soft">{t('data.privacy.intro')}</Text>
       {TOPICS.map(([topic, icon]) => (
-        <Card key={topic} className="gap-2">
-          <View className="flex-row items-center gap-2">
-            <Icon name={icon} tone="accent" />
-            <Text role="heading" aria-level={2} variant="strong" className="flex-1">
-              {t(`data.privacy.${topic}.title`)}
-            </Text>
-          </View>
+        <TopicCard key={topic} icon={icon} title={t(`data.privacy.${topic}.title`)}>
           <Text tone="soft">{t(`data.privacy.${topic}.body`)}</Text>
-        </Card>
+        </TopicCard>
       ))}
     </Screen>
   );

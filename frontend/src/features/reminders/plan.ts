@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { localDateOf } from '@/lib/dates';
 
 /** Someone too low to open the app still hears from it for a month. iOS keeps at most 64. */
-export const DAYS_AHEAD = 30;
+const DAYS_AHEAD = 30;
 export const MOOD_DAYS = 3;
 
 export interface Reminder {

@@ -22,4 +22,5 @@ export class ApiError extends Error {
 export const isRefusal = (error: unknown, code: ApiError['code']) =>
   error instanceof ApiError && error.code === code;
 
-export const isFinalRefusal = (error: unknown) => error instanceof ApiError && error.isFinal;
+export const isFinalRefusal = (error: unknown): error is ApiError & { code: RefusalCode } =>
+  error instanceof ApiError && error.isFinal;

@@ -3,7 +3,7 @@ export interface DeviceSecurity {
   hasPasscode: boolean;
 }
 
-export interface PromptRequest {
+interface PromptRequest {
   message: string;
   cancelLabel: string;
   allowsPasscode: boolean;

@@ -12,9 +12,10 @@ import { repairLists } from './repair';
 /** How many records are opened or sealed before the screen gets a turn. */
 export const BATCH_SIZE = 100;
 
-export interface StoreChange {
+interface StoreChange {
   /** The kinds whose records changed. Empty when only the outbox did. */
   kinds: RecordKind[];
+  count: number;
   origin: 'device' | 'server';
 }
 
@@ -130,11 +131,12 @@ export class RecordStore {
   }
 
   async write<Result>(origin: StoreChange['origin'], work: (table: RecordTable) => Promise<Result>) {
-    const { result, kinds } = await this.read(async (table) => ({
+    const { result, changed } = await this.read(async (table) => ({
       result: await work(table),
-      kinds: [...table.changedKinds],
+      changed: table.changed,
     }));
-    for (const listener of this.listeners) listener({ kinds, origin });
+    for (const listener of this.listeners)
+      listener({ kinds: [...new Set(changed)], count: changed.length, origin });
     return result;
   }
 

@@ -30,7 +30,8 @@ const groupOf = ({ fields }: SyncRecord) =>
 
 /** How records lie in the cache: one row each, a sorted list per kind, and the outbox. Lives for one transaction. */
 export class RecordTable {
-  readonly changedKinds = new Set<RecordKind>();
+  /** The kind of each record that was written. */
+  readonly changed: RecordKind[] = [];
   /** Records with edits that the server has not confirmed. */
   readonly outbox: PagedList<{ key: string }>;
   /** Writes that the server refused. They wait here until the member edits or retries them. */
@@ -74,7 +75,7 @@ export class RecordTable {
     if (record.fields)
       await this.list(record.kind, groupOf(record)).put({ key: keyOf(record), fields: record.fields });
     this.tx.set(RECORD_PREFIX + record.id, record);
-    this.changedKinds.add(record.kind);
+    this.changed.push(record.kind);
   }
 
   async settle(record: SyncRecord) {

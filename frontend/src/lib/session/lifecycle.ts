@@ -23,7 +23,8 @@ export async function resumeSession() {
     readLeftBehind(),
   ]);
   for (const [userId, note] of Object.entries(leftBehind)) {
-    if (note === 'being cleared') await clearDevice(userId);
+    // A full disk must not stop the launch. The note stays for the next one.
+    if (note === 'being cleared') await clearDevice(userId).catch(() => undefined);
     else if (note) void askWhetherToErase(userId, note.refreshToken);
   }
 

@@ -1,3 +1,4 @@
+import throttle from 'es-toolkit/compat/throttle';
 import { apiFor } from '../api/client';
 import { SealedCache } from '../cache/sealed-cache';
 import { queryClient } from '../query-client';
@@ -10,6 +11,9 @@ import { SYNC_STATE_KEY } from '../sync/sync-state';
 import { syncKeys } from '../vault/sync-keys';
 import { Vault, type DataKey } from '../vault/vault';
 import { syncProfile } from './profile';
+
+/** An import or a first sync writes batch after batch. Redrawing after each would take longer than the writing. */
+const BULK = { records: 20, redrawMs: 2000 };
 
 /** What is open on this device while a member is signed in. */
 export interface Member {
@@ -37,22 +41,29 @@ export function openMember(userId: string, deviceKey: DataKey, ring: DataKey[]):
     }
   });
 
-  const stopWaking = services().onWake(() => {
-    // Another browser tab shares the store, and its changes reach no listener here.
+  const readAllAgain = () => {
     void readAgain(['records']);
     void readAgain(SYNC_STATE_KEY);
+  };
+  const readAllSparingly = throttle(readAllAgain, BULK.redrawMs);
+
+  const stopWaking = services().onWake(() => {
+    // Another browser tab shares the store, and its changes reach no listener here.
+    readAllAgain();
     sync.soon();
   });
-  const stopListening = records.subscribe(({ kinds, origin }) => {
+  const stopListening = records.subscribe(({ kinds, count, origin }) => {
+    if (origin === 'device') sync.soon();
+    if (count >= BULK.records) return readAllSparingly();
     for (const kind of kinds) void readAgain(recordsKey(kind));
     void readAgain(SYNC_STATE_KEY);
-    if (origin === 'device') sync.soon();
   });
   sync.soon();
 
   const close = () => {
     stopWaking();
     stopListening();
+    readAllSparingly.cancel();
     sync.stop();
     cache.close();
   };

@@ -1,7 +1,7 @@
 import type { Profile, ProfileChanges } from '@remanso/core/contracts';
 import { useSession } from '@/store/session';
 import { changeSettings } from '@/store/settings';
-import { ApiError } from '../api/api-error';
+import { isFinalRefusal } from '../api/api-error';
 import type { ApiClient } from '../api/client';
 import { deviceTimeZone } from '../device-locale';
 import { secretSlot } from '../secrets';
@@ -54,7 +54,7 @@ export async function syncProfile(api: ApiClient) {
     ? fetchProfile()
     : // A refused change is dropped: sending it again cannot help.
       api.patch<Profile>('/profile', sent).catch((error: unknown) => {
-        if (error instanceof ApiError && error.isFinal) return fetchProfile();
+        if (isFinalRefusal(error)) return fetchProfile();
         throw error;
       }));
 

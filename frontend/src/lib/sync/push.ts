@@ -1,7 +1,7 @@
 import type { PushResult, SyncRecord } from '@remanso/core/contracts';
 import type { RefusalCode } from '@remanso/core/refusals';
 import { includes, SYNC_LIMITS } from '@remanso/core/sync';
-import { ApiError } from '../api/api-error';
+import { isFinalRefusal } from '../api/api-error';
 import { UNREADABLE } from '../cache/sealed-cache';
 import type { RecordStore } from '../records/record-store';
 import { keyOf, partsOf, type RecordTable } from '../records/record-table';
@@ -31,8 +31,8 @@ async function push(store: RecordStore, server: SyncServer, records: SyncRecord[
     const held = records.map((sent) => current.find(({ id }) => id === sent.id) ?? sent);
     await store.write('server', (table) => receive(table, store.vault, held));
   } catch (error) {
-    if (!(error instanceof ApiError && error.isFinal)) throw error;
-    if (records.length === 1) return park(store, records[0]!, error.code as RefusalCode);
+    if (!isFinalRefusal(error)) throw error;
+    if (records.length === 1) return park(store, records[0]!, error.code);
     // Halve the batch until the refused write stands alone, so that it holds up no other.
     const half = Math.ceil(records.length / 2);
     await push(store, server, records.slice(0, half));
