@@ -1,7 +1,7 @@
 export const lock = {
   toggle: 'Lock with face or fingerprint',
   prompt: 'Confirm that it’s you',
-  notRecognised: 'Your device didn’t recognise you.',
+  notRecognised: 'Your device didn’t recognize you.',
   states: {
     ready: 'Asks when Remanso starts, and after a minute away.',
     notEnrolled: 'Add a face or fingerprint in your phone’s settings first.',
