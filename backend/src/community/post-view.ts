@@ -1,6 +1,6 @@
 import type { CommunityPost } from '@remanso/core/contracts';
 import type { EntityManager } from 'typeorm';
-import { selectAs, type Columns } from '../database/columns';
+import { isoInstant, selectAs, type Columns } from '../database/columns';
 import { aliasOf } from '../profiles/alias-column';
 import { PostEntity } from './post.entity';
 
@@ -23,7 +23,7 @@ const POST: Columns<CommunityPost> = {
   status: 'p.status',
   alias: `CASE WHEN p.status <> 'deleted' THEN ${aliasOf('p.author_id')} END`,
   body: 'p.body',
-  createdAt: 'p.created_at',
+  createdAt: isoInstant('p.created_at'),
   supportCount: 'p.support_count',
   replyCount: `p.reply_count - ${countReplies(`cardinality(${BLOCKED}) > 0`, `r.status = 'visible' AND ${isBlocked('r')}`)}`,
   isSupported: 'coalesce((SELECT true FROM supports WHERE member_id = :viewerId AND post_id = p.id), false)',

@@ -3,6 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import type { PullPage, PullQuery, PushResult, RecentQuery, SyncRecord } from '@remanso/core/contracts';
 import { SYNC_LIMITS } from '@remanso/core/sync';
 import { MoreThanOrEqual, Repository } from 'typeorm';
+import { isoInstant } from '../database/columns';
 import { queryPrepared } from '../database/prepared';
 import { Refusal } from '../http/refusal';
 import { RecordEntity } from './record.entity';
@@ -31,21 +32,23 @@ const PUSH = `
 
 /** Up to $2 rows, cut short where their sealed text passes the page size. `found` counts them before that cut. */
 const page = (filter: string, order: string) => `
-  SELECT id, kind, revision, version, at, fields, sealed, found FROM (
+  SELECT id, kind, revision, version, ${isoInstant('at')} AS at, fields, sealed, found FROM (
     SELECT *, count(*) OVER () AS found,
            sum(octet_length(sealed)) OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING) AS size
     FROM (SELECT * FROM records WHERE user_id = $1 AND ${filter} ORDER BY ${order} LIMIT $2) nearest
-  ) sized WHERE coalesce(size, 0) <= ${SYNC_LIMITS.pageCharacters} ORDER BY ${order}`;
+  ) sized WHERE coalesce(size, 0) <= ${SYNC_LIMITS.pageCharacters} ORDER BY sized.${order}`;
 
 const CHANGES = page('revision > $3', 'revision');
 const BY_ID = page('id = ANY($3)', 'id');
 const RECENT = page('kind = $3 AND fields IS NOT NULL', 'at DESC');
 
-const toSyncRecord = ({ id, kind, version, at, fields, sealed }: RecordEntity): SyncRecord => ({
+type Row = SyncRecord & { revision: number; found: number };
+
+const toSyncRecord = ({ id, kind, version, at, fields, sealed }: Row): SyncRecord => ({
   id,
   kind,
   version,
-  at: at.toISOString(),
+  at,
   fields,
   sealed,
 });
@@ -64,11 +67,7 @@ export class RecordsService {
 
     const writtenIds = new Set(written.map((row) => row.id));
     const keptIds = records.map((record) => record.id).filter((id) => !writtenIds.has(id));
-    const kept = await queryPrepared<RecordEntity>(this.records.manager, BY_ID, [
-      userId,
-      keptIds.length,
-      keptIds,
-    ]);
+    const kept = await queryPrepared<Row>(this.records.manager, BY_ID, [userId, keptIds.length, keptIds]);
     // The answer is held to a page too. Writes can be repeated, so the device sends them again in halves.
     if (kept.length < keptIds.length) throw new Refusal('too_large');
     return { current: kept.map(toSyncRecord) };
@@ -79,11 +78,7 @@ export class RecordsService {
       return { records: [], cursor: 0, more: true, wasRewound: true };
     }
     const most = SYNC_LIMITS.recordsPerPull;
-    const nearest = await queryPrepared<RecordEntity & { found: number }>(this.records.manager, CHANGES, [
-      userId,
-      most + 1,
-      after,
-    ]);
+    const nearest = await queryPrepared<Row>(this.records.manager, CHANGES, [userId, most + 1, after]);
     const rows = nearest.slice(0, most);
     const last = rows.at(-1);
     return {
@@ -95,8 +90,6 @@ export class RecordsService {
   }
 
   async recent(userId: string, { kind, limit }: RecentQuery): Promise<SyncRecord[]> {
-    return (await queryPrepared<RecordEntity>(this.records.manager, RECENT, [userId, limit, kind])).map(
-      toSyncRecord,
-    );
+    return (await queryPrepared<Row>(this.records.manager, RECENT, [userId, limit, kind])).map(toSyncRecord);
   }
 }

@@ -14,7 +14,6 @@ export const useLaunch = create<{ stage: 'reading' | 'ready' | 'failed' }>(() =>
 /** Reads what the device holds. Nothing here waits for the server. */
 export async function launch() {
   setRandomSource(services().randomBytes);
-  watchContent();
   await loadSettings();
   try {
     // An unsafe server address stops the app here, before anything can be sent to it.
@@ -29,4 +28,6 @@ export async function launch() {
     console.error(error);
     useLaunch.setState({ stage: 'failed' });
   }
+  // After the first screen has drawn, since this loads the HTTP client.
+  setTimeout(watchContent);
 }
