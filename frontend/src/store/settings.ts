@@ -22,14 +22,15 @@ export const useSettings = create<Settings>(() => ({
 
 export const useLanguage = () => useSettings((settings) => settings.language);
 
+async function readStored() {
+  const [stored] = await services().storage.read([STORAGE_KEY]);
+  return JSON.parse(stored ?? 'null') as Settings | null;
+}
+
 export async function loadSettings() {
-  useSettings.setState({ language: deviceLanguage(), country: deviceCountry() });
-  try {
-    const [stored] = await services().storage.read([STORAGE_KEY]);
-    useSettings.setState(JSON.parse(stored ?? '{}') as Partial<Settings>);
-  } catch {
-    // The device's own language and country serve until the member chooses again.
-  }
+  // With nothing readable, the device's own language and country serve until the member chooses.
+  const stored = await readStored().catch(() => null);
+  useSettings.setState(stored ?? { language: deviceLanguage(), country: deviceCountry() });
   await applyLanguage(useSettings.getState().language);
 }
 

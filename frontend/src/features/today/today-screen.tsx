@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lazyQuietly } from '@/components/lazy';
@@ -26,6 +27,7 @@ function partOfDay(hour: number) {
 export function TodayScreen() {
   const { t } = useTranslation();
   const now = useNow();
+  const areFacesDrawn = useDeferredValue(true, false);
   return (
     <Screen title={t('shell.tabs.today')}>
       <View className="items-center gap-1">
@@ -38,11 +40,15 @@ export function TodayScreen() {
         </Text>
       </View>
       <MoodPicker onPick={(score) => router.push({ pathname: '/entry', params: { score } })} />
-      <CareForAuthor />
-      <LatestEntry />
-      <RecoveryCard />
-      <SuggestedExercise />
-      <NextMeal />
+      {areFacesDrawn && (
+        <>
+          <CareForAuthor />
+          <LatestEntry />
+          <RecoveryCard />
+          <SuggestedExercise />
+          <NextMeal />
+        </>
+      )}
     </Screen>
   );
 }
