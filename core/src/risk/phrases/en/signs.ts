@@ -5,6 +5,7 @@ export const signs: PhraseBook['signs'] = {
     // Wanting to be dead
     'all i want [to do] is [to] die|death wish {end}',
     '({want}|ready to|deserve to|deserved to|rather|prefer to|let me|help me [to]|wait to|waiting to|time to|should|why can not i|can i [please]) (die|be dead|not (exist|be alive|wake up {unqualified}|be here {end})|stop (existing|living {unqualified}|breathing|being alive)|cease to exist|never wake up)',
+    '(wish|hope|mind if|care if) tomorrow (never|would never) (came|comes|come) (.|for me)',
     '{wish} [that] (i|he|she|they) [could|would|will|can|had|have] (die|died|(was|were|be) dead|not exist|drop dead|stop (existing|breathing)|cease to exist)',
     '({think}) (dying|being dead|my [own] (death|funeral)|not (existing|being (here|alive|around)|waking up)|death (all the time|a lot|every))',
     '(long|longing|pray|praying|wish|wishing) for death',

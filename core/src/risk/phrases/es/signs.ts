@@ -65,6 +65,7 @@ export const signs: PhraseBook['signs'] = {
     // Death as a relief, or not caring either way
     '(la muerte|morir|morirme|estar muerto/a) [me] (es|sería|parece|suena|(tiene que|debe [de]) ser) ~ (alivio|descanso|salida|solución|paz|mejor|único|única|pacífica|más fácil|liberación)',
     '(me vale [madre|madres]|qué más da|qué importa|me da igual|me da lo mismo|no me (importa|importaría)) ({morir}|si [me] muero|vivir o|si vivo o|no despertar)',
+    '(ojalá|no me importaría) ~ mañana (no|nunca) (llegue|llegara) para mí',
     '(una|única) (salida|solución|opción) [.] [es] (morir|morirme|la muerte)',
     'mejor me (muero|mato|hubiera muerto)',
     'no me importa si (despierto|amanezco|vivo) {sinMás}',
