@@ -28,7 +28,9 @@ export function useLineDraft(line: PlanLine, onUnsaved: (wording: Wording) => vo
   const fits = !isTooLong('text') && !isTooLong('phone');
 
   const save = useEffectEvent((isLast: boolean) => {
-    if (fits && wording !== line) saving.mutateAsync(wording).catch(() => isLast && onUnsaved(wording));
+    // When the sheet closes, a line that is too long is kept rather than lost.
+    if ((fits || isLast) && wording !== line)
+      saving.mutateAsync(wording).catch(() => isLast && onUnsaved(wording));
   });
   useEffect(() => {
     const timer = setTimeout(() => save(false), TYPING_PAUSE_MS);

@@ -32,6 +32,10 @@ export async function saveQuestion(conversationId: string, text: string, flagged
     fields: { conversationId, role: 'user', flaggedCrisis },
     content: { text, turnId: newId() },
   };
+  // Writing counts as an edit of the conversation, so that it outlives a deletion this device has not seen.
+  const conversation = await records.get('conversation', conversationId);
+  if (conversation)
+    await records.save('conversation', { id: conversationId, at: conversation.at, fields: {} });
   await records.save('message', question);
   return question;
 }
