@@ -1,4 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
@@ -58,10 +60,19 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+/** In a browser the other tabs stay in the page behind this one, where the keyboard would still reach them. */
+function TabPage({ children }: { children: ReactNode }) {
+  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+}
+
 export function TabsLayout() {
   return (
     <InTabs value>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+        tabBar={(props) => <TabBar {...props} />}
+      />
     </InTabs>
   );
 }
