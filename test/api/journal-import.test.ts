@@ -9,7 +9,7 @@ import { entryDraft, newDevice } from '../support/device';
 import { testServer } from './server';
 
 const server = await testServer();
-const history = daylioHistory(120, '2025-04-02').buffer;
+const history = daylioHistory(120, '2025-04-02');
 afterEach(() => void vi.unstubAllEnvs());
 
 async function twoDevices() {
